@@ -1,0 +1,85 @@
+import { createHash, randomBytes } from 'node:crypto';
+import { DAY_MS } from '@noonbell/domain/dates.js';
+import { sql } from 'kysely';
+import { RequestError } from '../../errors.js';
+import { disconnectRooms } from '../../realtime/emit.js';
+import { getSessionRoom } from '../../realtime/rooms.js';
+
+const SESSION_LIFETIME_MS = 30 * DAY_MS;
+const TOKEN_BYTES = 32;
+
+export class DeactivatedError extends RequestError {
+    constructor() {
+        super(403, 'employee_deactivated', 'The employee is deactivated');
+    }
+}
+
+export function hashToken(token) {
+    return createHash('sha256').update(token).digest();
+}
+
+/** Returns the bearer token of a new session. employeeId is null until a company is chosen. */
+export async function createSession(context, { accountId, employeeId, method }) {
+    const token = randomBytes(TOKEN_BYTES).toString('base64url');
+    const expiresAt = new Date(context.clock.now().getTime() + SESSION_LIFETIME_MS);
+    await context.db
+        .insertInto('sessions')
+        .values({ tokenHash: hashToken(token), accountId, employeeId, method, expiresAt })
+        .execute();
+    return token;
+}
+
+export async function endSession(context, sessionId) {
+    await context.db.deleteFrom('sessions').where('id', '=', sessionId).execute();
+    disconnectRooms(context, [getSessionRoom(sessionId)]);
+}
+
+async function findSessionRow(context, token) {
+    const { rows } = await sql`
+        select sessions.id as session_id, sessions.account_id, sessions.method, employees.active,
+            employees.id, employees.company_id, employees.team_id, employees.role,
+            employees.full_name, employees.language, employees.manager_id,
+            teams.manager_id as team_manager_id, companies.timezone, companies.work_week
+        from sessions
+        left join employees on employees.id = sessions.employee_id
+        left join teams on teams.id = employees.team_id
+        left join companies on companies.id = employees.company_id
+        where sessions.token_hash = ${hashToken(token)}
+            and sessions.expires_at > ${context.clock.now()}
+    `.execute(context.db);
+    return rows[0];
+}
+
+/**
+ * Returns the session {id, accountId, method, actor} of token. actor is null without a company, else
+ * {id, companyId, teamId, role, fullName, language, managerId, teamManagerId, timezone, workWeek}.
+ */
+export async function authenticateToken(context, token) {
+    const row = typeof token === 'string' && (await findSessionRow(context, token));
+    if (!row) {
+        throw new RequestError(401, 'session_expired', 'The session token is missing or expired');
+    }
+    const { sessionId, accountId, method, active, ...actor } = row;
+    if (active === false) {
+        throw new DeactivatedError();
+    }
+    return { id: sessionId, accountId, method, actor: actor.id ? actor : null };
+}
+
+export function requireActor(session) {
+    if (!session.actor) {
+        throw new RequestError(403, 'company_required', 'Your account is not linked to a company');
+    }
+    return session.actor;
+}
+
+/** Returns the sessionIds that have not ended or expired and belong to an active employee. */
+export async function listValidSessionIds(context, sessionIds) {
+    const { rows } = await sql`
+        select sessions.id
+        from sessions
+        join employees on employees.id = sessions.employee_id and employees.active
+        where sessions.id = any(${sessionIds}::uuid[]) and sessions.expires_at > ${context.clock.now()}
+    `.execute(context.db);
+    return rows.map(row => row.id);
+}

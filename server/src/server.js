@@ -1,0 +1,18 @@
+import { buildApp } from './app.js';
+import { closeContext, createContext } from './context.js';
+import { startWorker } from './jobs/worker.js';
+
+/** Starts the API, the sockets and the job worker. `stop` waits for requests and jobs in progress. */
+export async function startServer(config, contextOverrides) {
+    const context = await createContext(config, contextOverrides);
+    const app = await buildApp(context);
+    const url = await app.listen({ host: config.host, port: config.port });
+    const worker = await startWorker(context);
+
+    async function stop() {
+        await Promise.all([app.close(), worker.stop()]);
+        await closeContext(context);
+    }
+
+    return { app, context, url, stop };
+}
