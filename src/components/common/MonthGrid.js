@@ -1,0 +1,83 @@
+import { addDays, addMonths, getWeekStart, listDates } from '@noonbell/domain/dates.js';
+import { createContext, useContext, useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Calendar } from 'react-native-calendars';
+import { useTheme } from 'react-native-paper';
+import { useFormat } from '../../hooks/useFormat.js';
+import { spacing } from '../../theme/tokens.js';
+import AppText from '../ui/AppText.js';
+import Card from '../ui/Card.js';
+import PeriodStepper from '../ui/PeriodStepper.js';
+
+// The library memoises its cells by their marking, so a new renderer reaches them through a context.
+const RenderDayContext = createContext(null);
+
+function DayCell({ date }) {
+    return useContext(RenderDayContext)(date.dateString);
+}
+
+function WeekdayHeader({ current }) {
+    const { formatDateLabel } = useFormat();
+    const monday = getWeekStart(current);
+    return (
+        <View aria-hidden style={styles.weekdays}>
+            {listDates(monday, addDays(monday, 6)).map(date => (
+                <AppText
+                    key={date}
+                    variant="caption"
+                    color="textSecondary"
+                    isCentered
+                    isCompact
+                    style={styles.weekday}
+                >
+                    {formatDateLabel(date, 'weekdayInitial')}
+                </AppText>
+            ))}
+        </View>
+    );
+}
+
+/** A card with one month (YYYY-MM), Monday first. renderDay(date) draws a cell at full width. */
+export default function MonthGrid({ month, onMonthChange, renderDay, children }) {
+    const { t } = useTranslation();
+    const { colors } = useTheme();
+    const { formatDateLabel } = useFormat();
+    const firstDate = `${month}-01`;
+    const calendarTheme = useMemo(
+        () => ({ calendarBackground: colors.surface, weekVerticalMargin: 1 }),
+        [colors],
+    );
+    return (
+        <Card style={styles.card}>
+            <PeriodStepper
+                title={formatDateLabel(firstDate, 'monthYear')}
+                previousLabel={t('common.previousMonth')}
+                nextLabel={t('common.nextMonth')}
+                onPrevious={() => onMonthChange(addMonths(month, -1))}
+                onNext={() => onMonthChange(addMonths(month, 1))}
+            />
+            <RenderDayContext value={renderDay}>
+                <Calendar
+                    // The library reads `current` and `theme` only when it mounts.
+                    key={`${month}:${colors.surface}`}
+                    current={firstDate}
+                    theme={calendarTheme}
+                    firstDay={1}
+                    hideExtraDays
+                    customHeader={WeekdayHeader}
+                    dayComponent={DayCell}
+                    style={styles.calendar}
+                />
+            </RenderDayContext>
+            {children}
+        </Card>
+    );
+}
+
+const styles = StyleSheet.create({
+    card: { padding: spacing.sm, gap: spacing.xs },
+    calendar: { paddingLeft: 0, paddingRight: 0 },
+    weekdays: { flexDirection: 'row', paddingBottom: spacing.sm },
+    weekday: { flex: 1 },
+});

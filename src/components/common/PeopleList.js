@@ -1,0 +1,69 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { useCachedPages } from '../../hooks/useCachedQuery.js';
+import { useDebouncedValue } from '../../hooks/useDebouncedValue.js';
+import { peopleApi } from '../../store/people/people.api.js';
+import { spacing } from '../../theme/tokens.js';
+import Avatar from '../ui/Avatar.js';
+import EmptyMessage from '../ui/EmptyMessage.js';
+import Icon from '../ui/Icon.js';
+import ListRow from '../ui/ListRow.js';
+import SearchField from '../ui/SearchField.js';
+import CardList from './CardList.js';
+
+/** A searchable list of colleagues to select from. filter is {scope?, teamId?} of GET /people. */
+export default function PeopleList({ filter, selectedIds, hiddenIds = [], onToggle }) {
+    const { t } = useTranslation();
+    const [searchText, setSearchText] = useState('');
+    const search = useDebouncedValue(searchText.trim());
+    const query = useCachedPages(peopleApi.endpoints.listPeople, { ...filter, search });
+
+    function renderPerson(person) {
+        const isSelected = selectedIds.includes(person.id);
+        return (
+            <ListRow
+                role="checkbox"
+                aria-checked={isSelected}
+                title={person.fullName}
+                subtitle={person.jobTitle}
+                leading={<Avatar name={person.fullName} />}
+                trailing={
+                    <Icon
+                        name={isSelected ? 'check-circle' : 'circle-outline'}
+                        color={isSelected ? 'link' : 'textSecondary'}
+                        size={24}
+                    />
+                }
+                onPress={() => onToggle(person)}
+            />
+        );
+    }
+
+    return (
+        <>
+            <SearchField
+                placeholder={t('common.people.search')}
+                value={searchText}
+                onChangeText={setSearchText}
+                style={styles.search}
+            />
+            <CardList
+                query={query}
+                items={query.data?.filter(person => !hiddenIds.includes(person.id))}
+                renderItem={renderPerson}
+                empty={
+                    <EmptyMessage
+                        icon="account-search-outline"
+                        title={t('common.people.emptyTitle')}
+                        message={t('common.people.emptyMessage')}
+                    />
+                }
+            />
+        </>
+    );
+}
+
+const styles = StyleSheet.create({
+    search: { marginHorizontal: spacing.lg },
+});

@@ -1,0 +1,80 @@
+import { defaultSerializeQueryArgs } from '@reduxjs/toolkit/query';
+import { useEffect, useMemo } from 'react';
+import { useSelector, useStore } from 'react-redux';
+import { replyCached, selectCachedReply } from '../store/cache.slice.js';
+import { selectEmployeeId } from '../store/session/session.slice.js';
+import { useProfile } from './useProfile.js';
+
+const ACCESS_LOST_CODES = ['not_found', 'not_allowed'];
+
+/** Stores `reply` for offline use. Returns the stored reply while the query has none of its own. */
+function useStoredReply({ endpoint, queryArgs, reply, isAccessLost, skip }) {
+    const store = useStore();
+    const employeeId = useProfile().employee.id;
+    const key = defaultSerializeQueryArgs({ endpointName: endpoint.name, queryArgs });
+
+    useEffect(() => {
+        const isSameEmployee = selectEmployeeId(store.getState()) === employeeId;
+        if (isSameEmployee && (reply !== undefined || isAccessLost)) {
+            store.dispatch(replyCached({ key, data: isAccessLost ? undefined : reply }));
+        }
+    }, [store, employeeId, key, reply, isAccessLost]);
+
+    const isNeeded = reply === undefined && !skip;
+    return useSelector(state => (isNeeded ? selectCachedReply(state, key) : undefined));
+}
+
+/**
+ * Runs an RTK Query endpoint and falls back on its last stored reply, so a screen opens at once and
+ * offline. Returns {data, error, isFetching, refetch}, which QueryView takes as `query`.
+ */
+export function useCachedQuery(endpoint, queryArgs, options = {}) {
+    const { currentData, error, isFetching, refetch } = endpoint.useQuery(queryArgs, options);
+    const isAccessLost = ACCESS_LOST_CODES.includes(error?.code);
+    const storedReply = useStoredReply({
+        endpoint,
+        queryArgs,
+        reply: currentData,
+        isAccessLost,
+        skip: options.skip,
+    });
+    const data = isAccessLost ? undefined : (currentData ?? storedReply);
+    return { data, error, isFetching, refetch };
+}
+
+/**
+ * Like useCachedQuery, for an infinite query with cursorPaging. `data` is the items of all loaded
+ * pages, `firstPage` the whole first reply, and `loadMore` fetches the next page, if any.
+ */
+export function useCachedPages(endpoint, queryArgs, options = {}) {
+    const { currentData, error, isFetching, refetch, hasNextPage, fetchNextPage } =
+        endpoint.useInfiniteQuery(queryArgs, options);
+    const isAccessLost = ACCESS_LOST_CODES.includes(error?.code);
+    const storedPage = useStoredReply({
+        endpoint,
+        queryArgs,
+        reply: currentData?.pages[0],
+        isAccessLost,
+        skip: options.skip,
+    });
+    const items = useMemo(
+        () => currentData?.pages.flatMap(page => page.items) ?? storedPage?.items,
+        [currentData, storedPage],
+    );
+
+    function loadMore() {
+        if (hasNextPage && !isFetching) {
+            fetchNextPage();
+        }
+    }
+
+    return {
+        data: isAccessLost ? undefined : items,
+        firstPage: isAccessLost ? undefined : (currentData?.pages[0] ?? storedPage),
+        error,
+        isFetching,
+        refetch,
+        hasMore: hasNextPage,
+        loadMore,
+    };
+}

@@ -1,0 +1,22 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useForm } from 'react-hook-form';
+import { describeError, describeIssue } from '../i18n/describeError.js';
+
+/**
+ * A react-hook-form form that is validated by the schema that the server uses. It adds `submit`,
+ * which calls onSubmit(values), and `submitError`, the translated failure of that call.
+ */
+export function useSchemaForm({ schema, defaultValues, onSubmit }) {
+    const form = useForm({
+        defaultValues,
+        resolver: zodResolver(schema, { error: describeIssue }),
+    });
+    const submit = form.handleSubmit(async values => {
+        try {
+            await onSubmit(values);
+        } catch (error) {
+            form.setError('root', { message: describeError(error) });
+        }
+    });
+    return { ...form, submit, submitError: form.formState.errors.root?.message };
+}

@@ -1,0 +1,14 @@
+export { default as approvals } from './approvals.js';
+export { default as attendance } from './attendance.js';
+export { default as auth } from './auth.js';
+export { default as calendar } from './calendar.js';
+export { default as chat } from './chat.js';
+export { default as clock } from './clock.js';
+export { default as common } from './common.js';
+export { default as documents } from './documents.js';
+export { default as history } from './history.js';
+export { default as home } from './home.js';
+export { default as leave } from './leave.js';
+export { default as notifications } from './notifications.js';
+export { default as profile } from './profile.js';
+export { default as tasks } from './tasks.js';

@@ -1,0 +1,21 @@
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { useProfile } from '../hooks/useProfile.js';
+import { stackRoutes } from './routes/index.js';
+import TabNavigator from './TabNavigator.js';
+
+const Stack = createNativeStackNavigator();
+
+/** The one navigator of a signed-in person. Managers get extra routes. */
+export default function MainNavigator() {
+    const { isManager } = useProfile();
+    return (
+        <Stack.Navigator screenOptions={{ headerShown: false }}>
+            <Stack.Screen name="Tabs" component={TabNavigator} />
+            {stackRoutes
+                .filter(route => isManager || !route.isManagerOnly)
+                .map(({ name, component, getId }) => (
+                    <Stack.Screen key={name} name={name} component={component} getId={getId} />
+                ))}
+        </Stack.Navigator>
+    );
+}
