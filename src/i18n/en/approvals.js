@@ -1,1 +1,5 @@
-export default {};
+export default {
+    approve: 'Approve',
+    reject: 'Reject',
+    reasonPlaceholder: 'Reason, if rejecting (optional)',
+};

@@ -1,1 +1,5 @@
-export default {};
+export default {
+    approve: 'Aprobar',
+    reject: 'Rechazar',
+    reasonPlaceholder: 'Motivo del rechazo (opcional)',
+};

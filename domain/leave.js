@@ -1,0 +1,28 @@
+// A "period" is {startDate, endDate, startHalf, endHalf}. startHalf makes the first date afternoon
+// only, and endHalf makes the last date morning only.
+import { getIsoWeekday, listDates } from './dates.js';
+
+export const LEAVE_KINDS = ['vacation', 'personal', 'sick'];
+export const LEAVE_STATUSES = ['pending', 'approved', 'rejected', 'cancelled'];
+
+const HALF_DAY = 0.5;
+
+/** Returns the dates of the range that are in workWeek (ISO weekdays) and not in holidays (dates). */
+export function listCountedDates({ startDate, endDate, workWeek, holidays = [] }) {
+    const holidayDates = new Set(holidays);
+    return listDates(startDate, endDate).filter(
+        date => workWeek.includes(getIsoWeekday(date)) && !holidayDates.has(date),
+    );
+}
+
+/** Returns the days that period is charged for countedDates. A flag on another date has no effect. */
+export function sumLeaveDays({ startDate, endDate, startHalf, endHalf }, countedDates) {
+    const startDeduction = startHalf && countedDates.includes(startDate) ? HALF_DAY : 0;
+    const endDeduction = endHalf && countedDates.includes(endDate) ? HALF_DAY : 0;
+    return countedDates.length - startDeduction - endDeduction;
+}
+
+/** request is a period with workWeek and holidays. */
+export function countLeaveDays(request) {
+    return sumLeaveDays(request, listCountedDates(request));
+}
