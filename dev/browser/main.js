@@ -15,6 +15,7 @@ const services = createServices({
         apiUrl: `${window.location.origin}/api`,
         appVersion: version,
         deviceLocale: navigator.language,
+        platform: 'web',
     },
     storage: AsyncStorage,
     location: locationService,

@@ -4,7 +4,7 @@ import { createContext, useContext } from 'react';
  * Everything outside the app, as an entry point passes it to <App services={...}>.
  * Functions that reach the server reject with an ApiError.
  *
- * settings    {apiUrl, appVersion, deviceLocale}
+ * settings    {apiUrl, appVersion, deviceLocale, platform}
  * clock       now() -> epoch milliseconds
  * storage     getItem(key), setItem(key, text), removeItem(key); all return promises
  * lifecycle   subscribeToConnectivity(isOnline => {}), subscribeToForeground(isForeground => {})

@@ -12,7 +12,12 @@ import { createScriptedPush } from './scriptedPush.js';
 /** Pass the `api` and `storage` of earlier services to model a restart of the app. */
 export function createFakeServices({ api = createFakeApi(), ...overrides } = {}) {
     return {
-        settings: { apiUrl: 'https://api.example.com', appVersion: '1.0.0', deviceLocale: 'en-GB' },
+        settings: {
+            apiUrl: 'https://api.example.com',
+            appVersion: '1.0.0',
+            deviceLocale: 'en-GB',
+            platform: 'ios',
+        },
         clock: { now: () => Date.now() },
         api,
         storage: createFakeStorage(),
