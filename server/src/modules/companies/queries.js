@@ -1,0 +1,3 @@
+export function listCompanies(db) {
+    return db.selectFrom('companies').selectAll().orderBy('name').execute();
+}
