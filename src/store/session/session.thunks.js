@@ -5,19 +5,16 @@ import { selectLanguage } from '../preferences.slice.js';
 import { sendRequest } from './authorizedCall.js';
 import { profileReceived, selectProfile, selectToken, signedIn } from './session.slice.js';
 
-/** Starts a session from a token that any sign-in method returned. */
+/** Posts credentials to url, an endpoint that replies with {token}, and starts that session. */
 export const startSession =
-    token =>
+    (url, credentials) =>
     async (dispatch, _getState, { services }) => {
+        const { token } = await dispatch(sendRequest({ method: 'POST', url, body: credentials }));
         const profile = profileSchema.parse(await services.api.request({ url: '/me', token }));
         dispatch(signedIn({ token, profile }));
     };
 
-export const signInWithPassword = credentials => async dispatch => {
-    const request = { method: 'POST', url: '/auth/login', body: credentials };
-    const { token } = await dispatch(sendRequest(request));
-    await dispatch(startSession(token));
-};
+export const signInWithPassword = credentials => startSession('/auth/login', credentials);
 
 export const refreshProfile = () => async (dispatch, getState) => {
     const profile = profileSchema.parse(await dispatch(sendRequest({ url: '/me' })));
@@ -47,5 +44,7 @@ export const signOut =
     (dispatch, getState, { services }) => {
         const token = selectToken(getState());
         dispatch(sessionEnded({ reason: null }));
-        services.api.request({ method: 'POST', url: '/auth/logout', token }).catch(() => {});
+        if (token) {
+            services.api.request({ method: 'POST', url: '/auth/logout', token }).catch(() => {});
+        }
     };

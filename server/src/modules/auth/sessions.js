@@ -14,13 +14,17 @@ export class DeactivatedError extends RequestError {
     }
 }
 
+export function generateToken() {
+    return randomBytes(TOKEN_BYTES).toString('base64url');
+}
+
 export function hashToken(token) {
     return createHash('sha256').update(token).digest();
 }
 
 /** Returns the bearer token of a new session. employeeId is null until a company is chosen. */
 export async function createSession(context, { accountId, employeeId, method }) {
-    const token = randomBytes(TOKEN_BYTES).toString('base64url');
+    const token = generateToken();
     const expiresAt = new Date(context.clock.now().getTime() + SESSION_LIFETIME_MS);
     await context.db
         .insertInto('sessions')
@@ -29,9 +33,32 @@ export async function createSession(context, { accountId, employeeId, method }) 
     return token;
 }
 
-export async function endSession(context, sessionId) {
-    await context.db.deleteFrom('sessions').where('id', '=', sessionId).execute();
-    disconnectRooms(context, [getSessionRoom(sessionId)]);
+async function endSessionsWhere(context, condition) {
+    const sessions = await context.db
+        .deleteFrom('sessions')
+        .where(condition)
+        .returning('id')
+        .execute();
+    const rooms = sessions.map(session => getSessionRoom(session.id));
+    disconnectRooms(context, rooms);
+}
+
+export function endSession(context, sessionId) {
+    return endSessionsWhere(context, sql`id = ${sessionId}`);
+}
+
+export function endAccountSessions(context, accountId, { exceptSessionId = null } = {}) {
+    return endSessionsWhere(
+        context,
+        sql`account_id = ${accountId} and id is distinct from ${exceptSessionId}`,
+    );
+}
+
+export function endCompanySsoSessions(context, companyId) {
+    return endSessionsWhere(
+        context,
+        sql`method = 'sso' and employee_id in (select id from employees where company_id = ${companyId})`,
+    );
 }
 
 async function findSessionRow(context, token) {

@@ -1,0 +1,3 @@
+import { sendMailNow } from './transport.js';
+
+export const jobHandlers = { sendMail: sendMailNow };
