@@ -1,6 +1,5 @@
 // A "date" is a YYYY-MM-DD string with no time zone. An "instant" is an ISO string, a Date or epoch
 // milliseconds. No function here depends on the time zone of the host.
-import { fromZonedTime } from 'date-fns-tz/fromZonedTime';
 
 export const SECOND_MS = 1000;
 export const MINUTE_MS = 60 * SECOND_MS;
@@ -42,8 +41,8 @@ export function getWeekStart(date) {
     return addDays(date, 1 - getIsoWeekday(date));
 }
 
-// Intl is called directly because date-fns-tz formats through a Date in the host's zone, which is
-// one hour wrong for wall-clock times inside the host's daylight saving gap.
+// Intl is called directly: libraries that convert through a Date in the host's zone are one hour
+// wrong around the host's own daylight saving changes.
 function getZonedParts(instant, timezone) {
     if (!formattersByTimezone.has(timezone)) {
         const formatter = new Intl.DateTimeFormat('en-US', {
@@ -74,13 +73,23 @@ export function toZonedTime(instant, timezone) {
     return `${hour}:${minute}`;
 }
 
-/** Returns the ISO instant at which clocks in timezone show time (HH:mm) on date. */
+function getZoneOffsetMs(epochMs, timezone) {
+    const { year, month, day, hour, minute } = getZonedParts(epochMs, timezone);
+    return Date.UTC(year, month - 1, day, hour, minute) - epochMs;
+}
+
+/**
+ * Returns the ISO instant at which clocks in timezone show time (HH:mm) on date. A time that occurs
+ * twice is its first occurrence, and a time that is skipped moves forward by the gap.
+ */
 export function toInstant(date, time, timezone) {
-    const instant = fromZonedTime(`${date}T${time}:00`, timezone);
-    const actualWallClock = `${toZonedDate(instant, timezone)}T${toZonedTime(instant, timezone)}Z`;
-    // fromZonedTime resolves a time inside a daylight saving gap backwards, which can change the date.
-    const gapMs = Math.max(0, toEpochMs(`${date}T${time}Z`) - toEpochMs(actualWallClock));
-    return toIsoString(instant.getTime() + gapMs);
+    const wallClockMs = toEpochMs(`${date}T${time}:00Z`);
+    const offsetBeforeMs = getZoneOffsetMs(wallClockMs - DAY_MS, timezone);
+    const offsetAfterMs = getZoneOffsetMs(wallClockMs + DAY_MS, timezone);
+    const isInForce = offsetMs => getZoneOffsetMs(wallClockMs - offsetMs, timezone) === offsetMs;
+    const isAfterChange =
+        offsetAfterMs !== offsetBeforeMs && !isInForce(offsetBeforeMs) && isInForce(offsetAfterMs);
+    return toIsoString(wallClockMs - (isAfterChange ? offsetAfterMs : offsetBeforeMs));
 }
 
 /** Returns the half-open range of instants [start, end) that covers the dates in timezone. */
