@@ -94,7 +94,7 @@ export function getContractMinutes(contracts, weekStart) {
 }
 
 // A day's overtime is the part of its minutes that exceeds the week's contract, so days sum to weeks.
-function assignOvertime(workDays, contracts) {
+export function assignOvertime(workDays, contracts) {
     const workedMinByWeek = new Map();
     return workDays.map(day => {
         const weekStart = getWeekStart(day.date);

@@ -29,7 +29,8 @@ create table clock_events (
     ),
     constraint clock_events_source_check check (source in ('app', 'correction'))
 );
-create index clock_events_timeline_index on clock_events (employee_id, at, sequence);
+create index clock_events_timeline_index on clock_events (employee_id, at, sequence)
+include (type, superseded_by_correction_id);
 
 create function reject_clock_event_change() returns trigger language plpgsql as $$
 begin

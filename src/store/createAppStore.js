@@ -3,6 +3,8 @@ import { rememberEnhancer, rememberReducer } from 'redux-remember';
 import { STORAGE_KEY_PREFIX } from '../config/constants.js';
 import { sessionEnded } from './actions.js';
 import { api } from './api.js';
+import { attendanceFeature } from './attendance/attendance.feature.js';
+import { authFeature } from './auth/auth.feature.js';
 import { cacheSlice } from './cache.slice.js';
 import { chatFeature } from './chat/chat.feature.js';
 import { clockFeature } from './clock/clock.feature.js';
@@ -22,6 +24,8 @@ const PERSISTED_SLICES = [sessionSlice, preferencesSlice, clockSnapshotSlice, ca
  */
 const FEATURES = [
     sessionFeature,
+    authFeature,
+    attendanceFeature,
     clockFeature,
     chatFeature,
     documentsFeature,

@@ -2,10 +2,12 @@ import { sql } from 'kysely';
 
 /**
  * Stores a job through context.db, so inside a transaction it commits with its cause. A failed job
- * is retried with exponential backoff.
+ * is retried with exponential backoff. A pending job with the same jobKey is replaced.
  */
-export async function enqueueJob(context, name, payload) {
-    await sql`select 1 from graphile_worker.add_job(${name}, ${JSON.stringify(payload)}::json)`.execute(
-        context.db,
-    );
+export async function enqueueJob(context, name, payload, { jobKey = null } = {}) {
+    await sql`
+        select from graphile_worker.add_job(
+            ${name}, ${JSON.stringify(payload)}::json, job_key => ${jobKey}
+        )
+    `.execute(context.db);
 }

@@ -67,7 +67,6 @@ export default {
         not_allowed: 'You are not allowed to do this.',
         validation_failed: 'Some of what you entered is not valid.',
         payload_too_large: 'That is too large to send.',
-        rate_limited: 'Too many tries. Wait a little and try again.',
         required: 'Fill in this field',
         too_long: 'Use at most {{maxLength, number}} characters',
         invalid_characters: 'This text has characters that cannot be saved',

@@ -67,7 +67,6 @@ export default {
         not_allowed: 'No tienes permiso para hacer esto.',
         validation_failed: 'Parte de lo que has escrito no es válido.',
         payload_too_large: 'Es demasiado grande para enviarlo.',
-        rate_limited: 'Demasiados intentos. Espera un poco y vuelve a probar.',
         required: 'Rellena este campo',
         too_long: 'Usa {{maxLength, number}} caracteres como máximo',
         invalid_characters: 'Este texto tiene caracteres que no se pueden guardar',
