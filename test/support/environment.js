@@ -2,7 +2,12 @@ import { randomBytes } from 'node:crypto';
 import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
-import { createDatabase, dropDatabase, getDatabaseUrl } from '../../dev/server/database.js';
+import {
+    createDatabase,
+    dropDatabase,
+    getDatabaseUrl,
+    runMaintenanceStatement,
+} from '../../dev/server/database.js';
 import { developmentEnvironment } from '../../dev/server/environment.js';
 import { startMailCatcher } from '../../dev/server/mailCatcher.js';
 
@@ -32,5 +37,12 @@ export async function createTestEnvironment() {
         await dropDatabase(databaseName);
     }
 
-    return { variables, mails, destroy };
+    function cutDatabaseConnections() {
+        return runMaintenanceStatement(`
+            select pg_terminate_backend(pid) from pg_stat_activity
+            where datname = '${databaseName}' and backend_type = 'client backend'
+        `);
+    }
+
+    return { variables, mails, cutDatabaseConnections, destroy };
 }

@@ -1,6 +1,7 @@
 /* eslint-env jest */
 import { createAppStore } from '../../../src/store/createAppStore.js';
 import { signInWithPassword } from '../../../src/store/session/session.thunks.js';
+import { createFakeServices } from '../fakeServices.js';
 
 const STORAGE_THROTTLE_MS = 250;
 
@@ -22,4 +23,13 @@ export async function startStore(services, user) {
         await signInAs(store, user);
     }
     return store;
+}
+
+/** Stops the timers of the running store, and starts a new one on the same storage and API. */
+export function restartStore({ api, storage }) {
+    const nowMs = Date.now();
+    // Clearing the timers also resets the fake system time.
+    jest.clearAllTimers();
+    jest.setSystemTime(nowMs);
+    return startStore(createFakeServices({ api, storage }));
 }
