@@ -1,4 +1,5 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import NotificationAlerts from '../components/notifications/NotificationAlerts.js';
 import { useProfile } from '../hooks/useProfile.js';
 import { stackRoutes } from './routes/index.js';
 import TabNavigator from './TabNavigator.js';
@@ -9,13 +10,16 @@ const Stack = createNativeStackNavigator();
 export default function MainNavigator() {
     const { isManager } = useProfile();
     return (
-        <Stack.Navigator screenOptions={{ headerShown: false }}>
-            <Stack.Screen name="Tabs" component={TabNavigator} />
-            {stackRoutes
-                .filter(route => isManager || !route.isManagerOnly)
-                .map(({ name, component, getId }) => (
-                    <Stack.Screen key={name} name={name} component={component} getId={getId} />
-                ))}
-        </Stack.Navigator>
+        <>
+            <Stack.Navigator screenOptions={{ headerShown: false }}>
+                <Stack.Screen name="Tabs" component={TabNavigator} />
+                {stackRoutes
+                    .filter(route => isManager || !route.isManagerOnly)
+                    .map(({ name, component, getId }) => (
+                        <Stack.Screen key={name} name={name} component={component} getId={getId} />
+                    ))}
+            </Stack.Navigator>
+            <NotificationAlerts />
+        </>
     );
 }

@@ -1,1 +1,3 @@
-export default [];
+import NotificationsScreen from '../../screens/employee/NotificationsScreen.js';
+
+export default [{ name: 'Notifications', component: NotificationsScreen }];

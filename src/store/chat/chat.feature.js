@@ -1,1 +1,3 @@
-export const chatFeature = { slices: [], registerEffects: () => {} };
+import { chatSlice } from './chat.slice.js';
+
+export const chatFeature = { slices: [chatSlice], registerEffects: () => {} };

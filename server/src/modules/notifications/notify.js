@@ -1,7 +1,14 @@
 import { randomUUID } from 'node:crypto';
-import { sql } from 'kysely';
+import { DEFAULT_LANGUAGE } from '@noonbell/domain/languages.js';
+import { NOTIFICATION_KINDS, buildNotification } from '@noonbell/domain/notifications.js';
 import { emitEvent } from '../../realtime/emit.js';
 import { getEmployeeRoom } from '../../realtime/rooms.js';
+import { insertNotifications } from './queries.js';
+
+/** Builds the payload of `notification:new`. Recipients share it, and the app words it again. */
+export function buildNotificationEvent(fields) {
+    return buildNotification({ ...fields, read: false }, DEFAULT_LANGUAGE);
+}
 
 /**
  * Stores one notification for each of employeeIds and alerts them after the commit. Call it inside
@@ -9,12 +16,13 @@ import { getEmployeeRoom } from '../../realtime/rooms.js';
  */
 export async function notifyEmployees(context, { employeeIds, kind, params, targetId }) {
     const recipientIds = [...new Set(employeeIds)];
-    const id = randomUUID();
+    if (recipientIds.length === 0) {
+        return;
+    }
     const createdAt = context.clock.now().toISOString();
-    await sql`
-        insert into notifications (id, employee_id, kind, params, target_id, created_at)
-        select ${id}, unnest(${recipientIds}::uuid[]), ${kind}, ${JSON.stringify(params)}, ${targetId}, ${createdAt}
-    `.execute(context.db);
-    const notification = { id, kind, params, targetId, createdAt };
-    emitEvent(context, recipientIds.map(getEmployeeRoom), 'notification:new', notification);
+    const fields = { id: randomUUID(), kind, params, targetId, createdAt };
+    const { isMailed } = NOTIFICATION_KINDS[kind];
+    await insertNotifications(context.db, { ...fields, recipientIds, isMailed });
+    const rooms = recipientIds.map(getEmployeeRoom);
+    emitEvent(context, rooms, 'notification:new', buildNotificationEvent(fields));
 }
