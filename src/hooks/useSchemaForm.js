@@ -5,8 +5,9 @@ import { describeError, describeIssue } from '../i18n/describeError.js';
 /**
  * A react-hook-form form that is validated by the schema that the server uses. It adds `submit`,
  * which calls onSubmit(values), and `submitError`, the translated failure of that call.
+ * fieldsByErrorCode names the field beside which a refusal is shown instead.
  */
-export function useSchemaForm({ schema, defaultValues, onSubmit }) {
+export function useSchemaForm({ schema, defaultValues, onSubmit, fieldsByErrorCode = {} }) {
     const form = useForm({
         defaultValues,
         resolver: zodResolver(schema, { error: describeIssue }),
@@ -15,7 +16,9 @@ export function useSchemaForm({ schema, defaultValues, onSubmit }) {
         try {
             await onSubmit(values);
         } catch (error) {
-            form.setError('root', { message: describeError(error) });
+            form.setError(fieldsByErrorCode[error.code] ?? 'root', {
+                message: describeError(error),
+            });
         }
     });
     return { ...form, submit, submitError: form.formState.errors.root?.message };
