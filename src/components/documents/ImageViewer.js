@@ -1,0 +1,45 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Image, ScrollView, StyleSheet, View } from 'react-native';
+import { spacing } from '../../theme/tokens.js';
+import IconButton from '../ui/IconButton.js';
+
+const ZOOM_SCALE = 2.5;
+
+/** Fits an image to the screen. The button zooms on both platforms; iOS also zooms by pinching. */
+export default function ImageViewer({ uri, label, onError }) {
+    const { t } = useTranslation();
+    const [viewport, setViewport] = useState({ width: 0, height: 0 });
+    const [isZoomed, setIsZoomed] = useState(false);
+    const scale = isZoomed ? ZOOM_SCALE : 1;
+    const imageSize = { width: viewport.width * scale, height: viewport.height * scale };
+    return (
+        <View style={styles.viewport} onLayout={event => setViewport(event.nativeEvent.layout)}>
+            <ScrollView maximumZoomScale={ZOOM_SCALE}>
+                <ScrollView horizontal>
+                    <Image
+                        accessible
+                        aria-label={label}
+                        source={{ uri }}
+                        resizeMode="contain"
+                        onError={onError}
+                        style={imageSize}
+                    />
+                </ScrollView>
+            </ScrollView>
+            <View style={styles.zoomButton}>
+                <IconButton
+                    variant="filled"
+                    icon={isZoomed ? 'magnify-minus-outline' : 'magnify-plus-outline'}
+                    label={t(isZoomed ? 'documents.zoomOut' : 'documents.zoomIn')}
+                    onPress={() => setIsZoomed(!isZoomed)}
+                />
+            </View>
+        </View>
+    );
+}
+
+const styles = StyleSheet.create({
+    viewport: { flex: 1 },
+    zoomButton: { position: 'absolute', right: spacing.lg, bottom: spacing.lg },
+});
