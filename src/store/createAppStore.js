@@ -15,6 +15,7 @@ import { notificationsFeature } from './notifications/notifications.feature.js';
 import { preferencesSlice } from './preferences.slice.js';
 import { sessionFeature } from './session/session.feature.js';
 import { sessionSlice } from './session/session.slice.js';
+import { tasksFeature } from './tasks/tasks.feature.js';
 
 const PERSISTED_SLICES = [sessionSlice, preferencesSlice, clockSnapshotSlice, cacheSlice];
 
@@ -30,6 +31,7 @@ const FEATURES = [
     chatFeature,
     documentsFeature,
     notificationsFeature,
+    tasksFeature,
 ];
 
 const combinedReducer = combineSlices(
