@@ -1,5 +1,6 @@
 import { resolve } from 'node:path';
 import { InvalidArgumentError } from 'commander';
+import { RequestError } from '../errors.js';
 import { parseCell } from '../tables/cells.js';
 import { CellError } from '../tables/errors.js';
 import { resolveCompany } from './lookups.js';
@@ -35,7 +36,7 @@ export function createCompanyAction(handler) {
 /**
  * Returns a commander parser that reads an option or argument like a cell of column (see
  * tables/cells.js), for example `.option('--from <date>', '…', createValueParser({type: 'date'}))`.
- * A blank value is refused unless column has `required: false`, which makes it null.
+ * A blank value is refused, unless column has `required: false`; the option is then an empty string.
  */
 export function createValueParser(column) {
     return text => {
@@ -45,4 +46,15 @@ export function createValueParser(column) {
             throw error instanceof CellError ? new InvalidArgumentError(error.message) : error;
         }
     };
+}
+
+/** Refuses an edit command that was given nothing to change. */
+export function requireAnyOption(options) {
+    if (Object.keys(options).length === 0) {
+        throw new RequestError(
+            400,
+            'no_changes',
+            'Give at least one option to change. See --help.',
+        );
+    }
 }
