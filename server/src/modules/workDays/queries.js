@@ -1,0 +1,69 @@
+import { MAX_PERIOD_MS } from '@noonbell/domain/clock.js';
+import { getInstantRange, toEpochMs, toIsoString } from '@noonbell/domain/dates.js';
+import { sql } from 'kysely';
+import { clockEventColumns } from '../clock/queries.js';
+
+/** Returns the instants [start, end) that hold every event of the periods begun on the dates. */
+function getPeriodWindow({ startDate, endDate, timezone }) {
+    const { start, end } = getInstantRange(startDate, endDate, timezone);
+    return { start, end: toIsoString(toEpochMs(end) + MAX_PERIOD_MS) };
+}
+
+/**
+ * Reads, in one statement, all that the work days of range ({startDate, endDate, timezone}) need,
+ * for each employee who matches the SQL condition employeeFilter. Events travel as two JSON arrays,
+ * which cost several times less to parse than a row each.
+ */
+export async function listTimeRecords(db, employeeFilter, range) {
+    const { start, end } = getPeriodWindow(range);
+    const { rows } = await sql`
+        select employees.id as employee_id, employees.start_date, timeline.*, corrections.*,
+            (select min(at) from clock_events where employee_id = employees.id) as first_event_at,
+            (
+                select json_agg(
+                    json_build_object('effectiveDate', effective_date, 'hoursPerWeek', hours_per_week)
+                    order by effective_date
+                )
+                from contracts where employee_id = employees.id
+            ) as contracts
+        from employees,
+        lateral (
+            select coalesce(json_agg(type order by at, sequence), '[]') as event_types,
+                json_agg((date_part('epoch', at) * 1000)::bigint order by at, sequence) as event_times
+            from clock_events
+            where employee_id = employees.id and superseded_by_correction_id is null
+                and at >= ${start} and at < ${end}
+        ) timeline,
+        lateral (
+            select coalesce(json_agg(date) filter (where status = 'approved'), '[]') as corrected_dates,
+                coalesce(json_agg(date) filter (where status = 'pending'), '[]') as pending_correction_dates
+            from correction_requests
+            where employee_id = employees.id and date between ${range.startDate} and ${range.endDate}
+        ) corrections
+        where ${employeeFilter}
+    `.execute(db);
+    return rows.map(({ eventTypes, eventTimes, ...record }) => ({
+        ...record,
+        events: eventTypes.map((type, index) => ({
+            employeeId: record.employeeId,
+            type,
+            at: eventTimes[index],
+        })),
+    }));
+}
+
+/**
+ * Returns the events, superseded ones included, of the periods that began on date and of the
+ * periods that could overlap them, in timeline order.
+ */
+export async function listEventsAroundDate(db, { employeeId, date, timezone }) {
+    const { start, end } = getPeriodWindow({ startDate: date, endDate: date, timezone });
+    const { rows } = await sql`
+        select ${clockEventColumns}, sequence, superseded_by_correction_id
+        from clock_events
+        where employee_id = ${employeeId}
+            and at >= ${toIsoString(toEpochMs(start) - MAX_PERIOD_MS)} and at < ${end}
+        order by at, sequence
+    `.execute(db);
+    return rows;
+}
