@@ -1,0 +1,27 @@
+import { z } from 'zod';
+import { CLOCK_EVENT_TYPES } from '../clock.js';
+import { absencePeriodSchema, intervalSchema } from './calendar.js';
+
+const attendanceEventSchema = z.object({
+    type: z.enum(CLOCK_EVENT_TYPES),
+    at: z.string(),
+    hasLocation: z.boolean(),
+});
+
+export const attendanceSchema = z.object({
+    serverTime: z.string(),
+    people: z.array(
+        z.object({
+            id: z.string(),
+            fullName: z.string(),
+            revision: z.number().describe('Orders this item against `attendance:changed` events.'),
+            events: z
+                .array(attendanceEventSchema)
+                .describe("The clock events of today, and of yesterday's unfinished work."),
+            shifts: z.array(intervalSchema).describe('The shifts that overlap today.'),
+            absences: z
+                .array(absencePeriodSchema)
+                .describe('Approved leave that covers yesterday or today.'),
+        }),
+    ),
+});

@@ -1,0 +1,71 @@
+// Notifies the people that a schedule change affects, and invalidates the views that show it.
+import { toZonedDate } from '@noonbell/domain/dates.js';
+import { emitDataChanged } from '../../realtime/emit.js';
+import { getManagerRoom, getTeamRoom } from '../../realtime/rooms.js';
+import { notifyEmployees } from '../notifications/notify.js';
+import { findShiftAudience, listTeamMembers } from './memberQueries.js';
+
+async function notifyOthers(context, actor, { employeeIds, params, ...notification }) {
+    const recipientIds = employeeIds.filter(employeeId => employeeId !== actor.id);
+    if (recipientIds.length > 0) {
+        await notifyEmployees(context, {
+            ...notification,
+            employeeIds: recipientIds,
+            params: { actorName: actor.fullName, ...params },
+        });
+    }
+}
+
+async function invalidateShiftViews(context, employeeIds) {
+    const { teamIds, managerIds } = await findShiftAudience(context.db, employeeIds);
+    const rooms = [...teamIds.map(getTeamRoom), ...managerIds.map(getManagerRoom)];
+    emitDataChanged(context, rooms, ['Calendar', 'Attendance']);
+}
+
+/** Gives each person one notification with the first and the last date of their own new shifts. */
+export async function announceAddedShifts(context, actor, shifts) {
+    const datesByEmployeeId = new Map(shifts.map(shift => [shift.employeeId, []]));
+    for (const { employeeId, start } of shifts) {
+        datesByEmployeeId.get(employeeId).push(toZonedDate(start, actor.timezone));
+    }
+    const groupsByRange = new Map();
+    for (const [employeeId, dates] of datesByEmployeeId) {
+        dates.sort();
+        const params = { startDate: dates[0], endDate: dates.at(-1) };
+        const rangeKey = JSON.stringify(params);
+        if (!groupsByRange.has(rangeKey)) {
+            groupsByRange.set(rangeKey, { params, employeeIds: [] });
+        }
+        groupsByRange.get(rangeKey).employeeIds.push(employeeId);
+    }
+    for (const group of groupsByRange.values()) {
+        await notifyOthers(context, actor, {
+            ...group,
+            kind: 'shifts_added',
+            targetId: shifts[0].id,
+        });
+    }
+    await invalidateShiftViews(context, [...datesByEmployeeId.keys()]);
+}
+
+/** kind is 'shift_changed' or 'shift_removed'. All of shifts have the same start. */
+export async function announceShiftChange(context, actor, { kind, shifts }) {
+    if (shifts.length === 0) {
+        return;
+    }
+    const employeeIds = shifts.map(shift => shift.employeeId);
+    const params = { date: toZonedDate(shifts[0].start, actor.timezone) };
+    await notifyOthers(context, actor, { employeeIds, kind, params, targetId: shifts[0].id });
+    await invalidateShiftViews(context, employeeIds);
+}
+
+export async function announceEventChange(context, actor, { kind, event }) {
+    const members = await listTeamMembers(context.db, actor, { teamId: event.teamId });
+    await notifyOthers(context, actor, {
+        employeeIds: members.map(member => member.id),
+        kind,
+        params: { date: toZonedDate(event.start, actor.timezone), title: event.title },
+        targetId: event.id,
+    });
+    emitDataChanged(context, [getTeamRoom(event.teamId)], ['Calendar']);
+}

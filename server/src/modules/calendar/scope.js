@@ -1,0 +1,32 @@
+import { NotFoundError } from '../../errors.js';
+import { listActorTeams } from '../people/queries.js';
+import { listTeamMembers } from './memberQueries.js';
+
+export async function listActorTeamIds(db, actor) {
+    return (await listActorTeams(db, actor)).map(team => team.id);
+}
+
+/**
+ * Returns what a calendar shows: the events of `teamIds`, and the shifts and absences of `members`.
+ * Without teamId, those are the actor's own, with the events of all the actor's teams.
+ */
+export async function resolveScope(db, actor, { teamId, search }) {
+    const actorTeamIds = await listActorTeamIds(db, actor);
+    const isManager = actor.role === 'manager';
+    if (!teamId) {
+        const members = [{ id: actor.id, fullName: actor.fullName, canSchedule: isManager }];
+        return { teamIds: actorTeamIds, members, employeeIds: [actor.id] };
+    }
+    if (!actorTeamIds.includes(teamId)) {
+        throw new NotFoundError('Team');
+    }
+    // A direct report in another team would otherwise be on none of the manager's calendars.
+    const includesReports = isManager && teamId === actor.teamId;
+    const members = await listTeamMembers(db, actor, {
+        teamId,
+        actorTeamIds,
+        includesReports,
+        search,
+    });
+    return { teamIds: [teamId], members, employeeIds: members.map(member => member.id) };
+}
