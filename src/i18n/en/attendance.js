@@ -1,1 +1,25 @@
-export default {};
+export default {
+    title: 'Live attendance',
+    hint: 'See who is in',
+    workingCount: '{{count, number}} working',
+    lateCount: '{{count, number}} late',
+    filter: 'Show people by state',
+    all: 'All',
+    late: 'Late',
+    absent: 'Absent',
+    closeSearch: 'Close search',
+    updatedAt: 'Last update: {{time}}',
+    in: 'In {{time}}',
+    inYesterday: 'In yesterday {{time}}',
+    out: 'Out {{time}}',
+    lateBy: 'Late by {{duration}}',
+    shiftBegan: 'Shift began {{time}}',
+    noShift: 'No shift today',
+    awayUntil: 'Away until {{date}}',
+    away: { full: 'Away today', morning: 'Away this morning', afternoon: 'Away this afternoon' },
+    empty: {
+        title: 'Nobody reports to you yet',
+        message: 'Once your company adds people to your team, you see here who is in.',
+    },
+    noMatch: { title: 'Nobody matches', message: 'Try another filter or part of the name.' },
+};

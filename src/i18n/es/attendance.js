@@ -1,1 +1,25 @@
-export default {};
+export default {
+    title: 'Asistencia en vivo',
+    hint: 'Mira quién ha fichado',
+    workingCount: '{{count, number}} trabajando',
+    lateCount: '{{count, number}} con retraso',
+    filter: 'Mostrar personas por estado',
+    all: 'Todos',
+    late: 'Retraso',
+    absent: 'Ausente',
+    closeSearch: 'Cerrar la búsqueda',
+    updatedAt: 'Actualizado: {{time}}',
+    in: 'Entrada {{time}}',
+    inYesterday: 'Entrada ayer {{time}}',
+    out: 'Salida {{time}}',
+    lateBy: '{{duration}} de retraso',
+    shiftBegan: 'Turno desde las {{time}}',
+    noShift: 'Hoy no tiene turno',
+    awayUntil: 'Hasta el {{date}}',
+    away: { full: 'Hoy no está', morning: 'Esta mañana no está', afternoon: 'Esta tarde no está' },
+    empty: {
+        title: 'Aún no tienes a nadie a tu cargo',
+        message: 'Cuando tu empresa añada personas a tu equipo, aquí verás quién ha fichado.',
+    },
+    noMatch: { title: 'No hay coincidencias', message: 'Prueba otro filtro o parte del nombre.' },
+};

@@ -1,1 +1,3 @@
-export default [];
+import LiveAttendanceScreen from '../../screens/manager/LiveAttendanceScreen.js';
+
+export default [{ name: 'LiveAttendance', component: LiveAttendanceScreen, isManagerOnly: true }];

@@ -1,0 +1,74 @@
+import { getMonthRange } from '@noonbell/domain/dates.js';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useCachedQuery } from '../../hooks/useCachedQuery.js';
+import { useFormat } from '../../hooks/useFormat.js';
+import { useToday } from '../../hooks/useNow.js';
+import { calendarApi } from '../../store/calendar/calendar.api.js';
+import { spacing } from '../../theme/tokens.js';
+import MonthGrid from '../common/MonthGrid.js';
+import AppText from '../ui/AppText.js';
+import EntryMarks from './EntryMarks.js';
+import MonthDayCell from './MonthDayCell.js';
+
+const LEGEND_KINDS = ['absence', 'event', 'holiday'];
+
+/** The month of date. A day shows its number of shifts for a team, or the person's start time. */
+export default function MonthOverview({ teamId, date, onDateChange }) {
+    const { t } = useTranslation();
+    const format = useFormat();
+    const today = useToday();
+    const month = date.slice(0, 7);
+    const { data } = useCachedQuery(calendarApi.endpoints.getDaySummaries, {
+        teamId,
+        ...getMonthRange(month),
+    });
+
+    const renderDay = cellDate => (
+        <MonthDayCell
+            date={cellDate}
+            summary={data?.days.find(day => day.date === cellDate)}
+            isTeam={teamId !== null}
+            isSelected={cellDate === date}
+            isToday={cellDate === today}
+            format={format}
+            onSelect={onDateChange}
+        />
+    );
+
+    return (
+        <MonthGrid
+            month={month}
+            onMonthChange={nextMonth =>
+                onDateChange(today.startsWith(nextMonth) ? today : `${nextMonth}-01`)
+            }
+            renderDay={renderDay}
+        >
+            <View aria-hidden style={styles.legend}>
+                <AppText variant="captionStrong" color="schedule">
+                    {t(teamId ? 'calendar.legend.shiftCount' : 'calendar.legend.shiftStart')}
+                </AppText>
+                {LEGEND_KINDS.map(kind => (
+                    <View key={kind} style={styles.legendItem}>
+                        <EntryMarks kinds={[kind]} />
+                        <AppText variant="caption" color="textSecondary">
+                            {t(`calendar.kind.${kind}`)}
+                        </AppText>
+                    </View>
+                ))}
+            </View>
+        </MonthGrid>
+    );
+}
+
+const styles = StyleSheet.create({
+    legend: {
+        flexDirection: 'row',
+        flexWrap: 'wrap',
+        alignItems: 'center',
+        justifyContent: 'center',
+        columnGap: spacing.md,
+        paddingBottom: spacing.xs,
+    },
+    legendItem: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
+});

@@ -1,0 +1,80 @@
+import { useNavigation } from '@react-navigation/native';
+import { useEffect, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { showErrorToast, showToast } from '../../utils/toast.js';
+import DiscardGuard from '../common/DiscardGuard.js';
+import FormError from '../common/FormError.js';
+import ScreenLayout from '../common/ScreenLayout.js';
+import TimezoneNote from '../common/TimezoneNote.js';
+import Button from '../ui/Button.js';
+import ConfirmDialog from '../ui/ConfirmDialog.js';
+
+/**
+ * The frame of the shift and event forms. `deletion` ({title, message, successTitle, onDelete}) adds
+ * a Delete action with its confirmation.
+ */
+export default function ScheduleFormLayout({
+    form,
+    submitLabel,
+    deletion,
+    children,
+    ...headerProps
+}) {
+    const { t } = useTranslation();
+    const navigation = useNavigation();
+    const [deletionStep, setDeletionStep] = useState('idle');
+    const isDeleted = deletionStep === 'deleted';
+
+    // Leaves after the render that removes DiscardGuard.
+    useEffect(() => {
+        if (isDeleted) {
+            navigation.goBack();
+        }
+    }, [isDeleted, navigation]);
+
+    async function handleDelete() {
+        setDeletionStep('deleting');
+        try {
+            await deletion.onDelete();
+            showToast({ title: deletion.successTitle });
+            setDeletionStep('deleted');
+        } catch (error) {
+            showErrorToast(error);
+            setDeletionStep('idle');
+        }
+    }
+
+    const deleteAction = {
+        icon: 'trash-can-outline',
+        color: 'danger',
+        label: t('common.delete'),
+        onPress: () => setDeletionStep('confirming'),
+    };
+    const footer = (
+        <>
+            <FormError form={form} />
+            <Button
+                label={submitLabel}
+                isLoading={form.formState.isSubmitting}
+                onPress={form.submit}
+            />
+        </>
+    );
+    return (
+        <ScreenLayout actions={deletion ? [deleteAction] : []} footer={footer} {...headerProps}>
+            {children}
+            <TimezoneNote />
+            {!isDeleted && <DiscardGuard form={form} />}
+            {['confirming', 'deleting'].includes(deletionStep) && (
+                <ConfirmDialog
+                    title={deletion.title}
+                    message={deletion.message}
+                    confirmLabel={t('calendar.form.confirmDelete')}
+                    isLoading={deletionStep === 'deleting'}
+                    onConfirm={handleDelete}
+                    onCancel={() => setDeletionStep('idle')}
+                />
+            )}
+        </ScreenLayout>
+    );
+}
