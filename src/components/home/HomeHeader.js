@@ -1,6 +1,7 @@
 import { StyleSheet } from 'react-native';
 import Logo from '../common/Logo.js';
 import TopBar from '../common/TopBar.js';
+import NotificationBell from '../notifications/NotificationBell.js';
 import AppText from '../ui/AppText.js';
 
 export default function HomeHeader() {
@@ -10,6 +11,7 @@ export default function HomeHeader() {
             <AppText variant="headline" role="heading" isCompact style={styles.wordmark}>
                 Noonbell
             </AppText>
+            <NotificationBell />
         </TopBar>
     );
 }

@@ -2,6 +2,7 @@ import { createNetworkError, parseApiReply } from '../../../src/services/api.ser
 import { addAuthRoutes } from './auth.js';
 import { addClockRoutes } from './clock.js';
 import { addDocumentRoutes } from './documents.js';
+import { addHistoryRoutes } from './history.js';
 import { addLeaveRoutes } from './leave.js';
 import { addNotificationRoutes } from './notifications.js';
 import { createRefusal } from './refusal.js';
@@ -10,6 +11,7 @@ import { addTaskRoutes } from './tasks.js';
 const FEATURE_ROUTES = [
     addAuthRoutes,
     addClockRoutes,
+    addHistoryRoutes,
     addDocumentRoutes,
     addLeaveRoutes,
     addNotificationRoutes,
