@@ -53,6 +53,11 @@ textarea {
     outline: none;
 }
 
+/* A multiline field grows with its text, as it does on a phone. */
+textarea {
+    field-sizing: content;
+}
+
 * {
     scrollbar-width: none;
 }

@@ -11,8 +11,8 @@ import { createContext, useContext } from 'react';
  * api         request({method, url, params, body, token}) -> JSON body
  * realtime    connect(token), disconnect(), isConnected(), request(eventName, payload) -> data,
  *             subscribe(eventName, handler) -> unsubscribe; also emits 'connected' and 'refused'
- * push        register(token), onNotification(handler) -> unsubscribe,
- *             setCategoryEnabled(category, on)
+ * push        register(token) with the session token, or null to stop;
+ *             onNotification(handler) -> unsubscribe, setCategoryEnabled(category, on)
  * location    getPermission(), requestPermission() -> 'granted' | 'requestable' | 'denied' | 'disabled'
  *             readPosition() -> {lat, lng, accuracyM, locationStatus}, or {locationStatus} without a fix
  * files       download({url, token, fileName, onProgress(fraction)}) -> uri; stores only a whole 200

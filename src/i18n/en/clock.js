@@ -18,8 +18,6 @@ export default {
     outAt: 'Out at {{time}}',
     breakSince: 'Break since {{time}}',
     breakTotal: '{{minutes}} min break',
-    shiftEnds: 'Shift ends {{time}}',
-    shiftStarts: 'Shift starts {{time}}',
     timeline: "Today's timeline",
     offline: 'Offline',
     corrected: 'Corrected',

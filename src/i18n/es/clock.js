@@ -18,8 +18,6 @@ export default {
     outAt: 'Salida {{time}}',
     breakSince: 'En pausa desde {{time}}',
     breakTotal: 'Pausa: {{minutes}} min',
-    shiftEnds: 'Fin de turno {{time}}',
-    shiftStarts: 'Inicio de turno {{time}}',
     timeline: 'Fichajes de hoy',
     offline: 'Sin conexión',
     corrected: 'Corregido',
