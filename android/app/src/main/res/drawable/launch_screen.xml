@@ -1,0 +1,5 @@
+<!-- Matches src/screens/auth/LaunchScreen.js, and shows until JavaScript draws its first frame. -->
+<layer-list xmlns:android="http://schemas.android.com/apk/res/android">
+    <item android:drawable="@color/surface" />
+    <item android:drawable="@drawable/logo" android:gravity="center" />
+</layer-list>
