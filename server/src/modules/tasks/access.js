@@ -1,0 +1,34 @@
+import { canViewProject, canViewTask } from '@noonbell/domain/tasks.js';
+import { NotFoundError, RequestError } from '../../errors.js';
+import { listActorTeams } from '../people/queries.js';
+import { findProject } from './projectQueries.js';
+import { findTask } from './taskQueries.js';
+
+export class IdConflictError extends RequestError {
+    constructor() {
+        super(409, 'id_conflict', 'id belongs to another record');
+    }
+}
+
+/** Returns the actor as the viewer of domain/tasks.js. */
+export async function getViewer(db, actor) {
+    const teams =
+        actor.role === 'manager' ? await listActorTeams(db, actor) : [{ id: actor.teamId }];
+    return { ...actor, teamIds: teams.map(team => team.id) };
+}
+
+export async function getVisibleProject(db, viewer, projectId) {
+    const project = await findProject(db, projectId);
+    if (!project || !canViewProject(project, viewer)) {
+        throw new NotFoundError('Project');
+    }
+    return project;
+}
+
+export async function getVisibleTask(db, viewer, taskId) {
+    const task = await findTask(db, taskId);
+    if (!task || !canViewTask(task, viewer)) {
+        throw new NotFoundError('Task');
+    }
+    return task;
+}
