@@ -22,7 +22,7 @@ export default function DayEventList({ title, date, events, corrections }) {
             toZonedDate(at, timezone) > date && t('history.nextDay'),
             lat !== null &&
                 [lat, lng].map(degrees => degrees.toFixed(COORDINATE_DECIMALS)).join(', '),
-            correction && t('history.replacedBecause', { reason: correction.reason }),
+            correction && t('history.quote', { text: correction.reason }),
             correction && formatCorrectionStatus(correction),
         ].filter(Boolean);
     }
