@@ -8,6 +8,9 @@ import { CLOCK_EVENT_APPEARANCE } from './clockAppearance.js';
 import { describeLocation } from './describeLocation.js';
 
 function getOriginPill(event) {
+    if (event.supersededByCorrectionId) {
+        return { labelKey: 'history.replaced', tone: 'neutral' };
+    }
     if (event.isPending) {
         return { labelKey: 'common.status.pending', tone: 'warning' };
     }
@@ -21,12 +24,14 @@ function getOriginPill(event) {
 function ClockEventRow({ event, children }) {
     const { t } = useTranslation();
     const { formatDuration, formatTime } = useFormat();
+    const { icon, tone } = CLOCK_EVENT_APPEARANCE[event.type];
     const pill = getOriginPill(event);
     const location = event.source === 'correction' ? null : describeLocation(t, event);
     const skewMinutes = Math.round(Math.abs(event.clockSkewSeconds ?? 0) / 60);
     return (
         <ListRow
-            {...CLOCK_EVENT_APPEARANCE[event.type]}
+            icon={icon}
+            tone={event.supersededByCorrectionId ? 'neutral' : tone}
             title={t(`clock.event.${event.type}`)}
             subtitle={[formatTime(event.at), location].filter(Boolean).join(' · ')}
             trailing={pill && <StatusPill label={t(pill.labelKey)} tone={pill.tone} />}
