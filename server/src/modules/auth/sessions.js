@@ -22,15 +22,28 @@ export function hashToken(token) {
     return createHash('sha256').update(token).digest();
 }
 
+export function computeExpiry(context, lifetimeMs) {
+    return new Date(context.clock.now().getTime() + lifetimeMs);
+}
+
 /** Returns the bearer token of a new session. employeeId is null until a company is chosen. */
 export async function createSession(context, { accountId, employeeId, method }) {
     const token = generateToken();
-    const expiresAt = new Date(context.clock.now().getTime() + SESSION_LIFETIME_MS);
+    const expiresAt = computeExpiry(context, SESSION_LIFETIME_MS);
     await context.db
         .insertInto('sessions')
         .values({ tokenHash: hashToken(token), accountId, employeeId, method, expiresAt })
         .execute();
     return token;
+}
+
+/** Returns false when the session already belongs to another employee. */
+export async function assignSessionEmployee(context, sessionId, employeeId) {
+    const { numAffectedRows } = await sql`
+        update sessions set employee_id = ${employeeId}
+        where id = ${sessionId} and (employee_id is null or employee_id = ${employeeId})
+    `.execute(context.db);
+    return numAffectedRows > 0;
 }
 
 async function endSessionsWhere(context, condition) {
