@@ -1,1 +1,3 @@
-export default [];
+import ChangePasswordScreen from '../../screens/auth/ChangePasswordScreen.js';
+
+export default [{ name: 'ChangePassword', component: ChangePasswordScreen }];

@@ -1,7 +1,7 @@
 import { createSlice } from '@reduxjs/toolkit';
 import { signedIn } from '../session/session.slice.js';
 
-const initialState = { isRedeeming: false, errorCode: null, unlinkedEmail: null };
+const initialState = { isRedeeming: false, error: null, unlinkedEmail: null };
 
 /** The outcome of the return from the provider, which can arrive before any screen is open. */
 export const ssoSlice = createSlice({
@@ -9,7 +9,7 @@ export const ssoSlice = createSlice({
     initialState,
     reducers: {
         ssoRedemptionStarted: () => ({ ...initialState, isRedeeming: true }),
-        ssoFailed: (_state, { payload }) => ({ ...initialState, errorCode: payload }),
+        ssoFailed: (_state, { payload }) => ({ ...initialState, error: payload }),
         ssoEmployeeNotFound: (_state, { payload }) => ({ ...initialState, unlinkedEmail: payload }),
         ssoOutcomeCleared: () => initialState,
     },
@@ -18,11 +18,11 @@ export const ssoSlice = createSlice({
     },
     selectors: {
         selectIsRedeemingSso: state => state.isRedeeming,
-        selectSsoErrorCode: state => state.errorCode,
+        selectSsoError: state => state.error,
         selectUnlinkedEmail: state => state.unlinkedEmail,
     },
 });
 
 export const { ssoRedemptionStarted, ssoFailed, ssoEmployeeNotFound, ssoOutcomeCleared } =
     ssoSlice.actions;
-export const { selectIsRedeemingSso, selectSsoErrorCode, selectUnlinkedEmail } = ssoSlice.selectors;
+export const { selectIsRedeemingSso, selectSsoError, selectUnlinkedEmail } = ssoSlice.selectors;

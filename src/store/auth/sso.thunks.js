@@ -39,7 +39,7 @@ const redeemSsoCode =
             dispatch(
                 error.code === 'sso_not_linked'
                     ? ssoEmployeeNotFound(error.body.email)
-                    : ssoFailed(error.code ?? 'sso_failed'),
+                    : ssoFailed({ code: error.code, body: error.body }),
             );
         }
     };
@@ -57,5 +57,7 @@ export const handleSsoRedirect =
             return;
         }
         const [, code, errorCode] = match;
-        await dispatch(code ? redeemSsoCode({ code, codeVerifier }) : ssoFailed(errorCode));
+        await dispatch(
+            code ? redeemSsoCode({ code, codeVerifier }) : ssoFailed({ code: errorCode }),
+        );
     };
