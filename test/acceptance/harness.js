@@ -1,16 +1,13 @@
 import { test as baseTest, expect } from '@playwright/test';
-import { loadConfig } from '../../server/src/config.js';
-import { startServer } from '../../server/src/server.js';
+import { startLocalServer } from '../../dev/server/localServer.js';
 import { openAppPage, serveBrowserApp } from '../support/browser.js';
 import { createTestEnvironment } from '../support/environment.js';
 
 // eslint-disable-next-line no-empty-pattern -- Playwright requires a destructured first parameter.
 async function provideServer({}, provide) {
     const environment = await createTestEnvironment();
-    const server = await startServer(loadConfig(environment.variables));
-    const browserApp = await serveBrowserApp(server.url);
-    await provide({ ...server, environment, appUrl: browserApp.url });
-    await browserApp.stop();
+    const server = await startLocalServer(environment.variables, serveBrowserApp);
+    await provide({ ...server, environment });
     await server.stop();
     await environment.destroy();
 }
