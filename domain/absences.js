@@ -23,3 +23,13 @@ export function getAbsencePart({ startDate, endDate, startHalf, endHalf }, date)
     }
     return endHalf && date === endDate ? 'morning' : 'full';
 }
+
+function endsBefore(first, second) {
+    const meetAtMidday = first.endDate === second.startDate && first.endHalf && second.startHalf;
+    return first.endDate < second.startDate || meetAtMidday;
+}
+
+/** True when the two absences share at least a half day. */
+export function doAbsencesOverlap(first, second) {
+    return !endsBefore(first, second) && !endsBefore(second, first);
+}

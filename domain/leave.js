@@ -26,3 +26,24 @@ export function sumLeaveDays({ startDate, endDate, startHalf, endHalf }, counted
 export function countLeaveDays(request) {
     return sumLeaveDays(request, listCountedDates(request));
 }
+
+export function getYear(date) {
+    return Number(date.slice(0, 4));
+}
+
+/** Returns the first and the last date of year. */
+export function getYearRange(year) {
+    return { startDate: `${year}-01-01`, endDate: `${year}-12-31` };
+}
+
+/** Returns [{year, days}]: what period is charged in each year that has one of countedDates. */
+export function listYearCharges(period, countedDates) {
+    return [...new Set(countedDates.map(getYear))].map(year => {
+        const datesOfYear = countedDates.filter(date => getYear(date) === year);
+        return { year, days: sumLeaveDays(period, datesOfYear) };
+    });
+}
+
+export function canCancelLeave({ status, startDate }, today) {
+    return status === 'pending' || (status === 'approved' && startDate > today);
+}

@@ -11,13 +11,14 @@ create table leave_types (
     name text not null,
     kind text not null check (kind in ('vacation', 'personal', 'sick')),
     counts_against_allowance boolean not null,
-    requires_attachment boolean not null default false
+    requires_attachment boolean not null default false,
+    archived boolean not null default false
 );
 create unique index leave_types_name_key on leave_types (company_id, lower(name));
 
 create table leave_allowances (
     employee_id uuid not null references employees,
-    leave_type_id uuid not null references leave_types on delete cascade,
+    leave_type_id uuid not null references leave_types,
     year integer not null,
     total_days numeric(4, 1) not null check (total_days between 0 and 366),
     primary key (employee_id, leave_type_id, year)

@@ -1,6 +1,7 @@
 import { listCountedDates, sumLeaveDays } from '@noonbell/domain/leave.js';
 import { insertRow } from '../../dev/server/records.js';
 import { listHolidays } from '../../server/src/modules/leave/absences.js';
+import { saveAllowances, saveHolidays } from '../../server/src/modules/leave/setupService.js';
 import { getCompany } from '../../server/src/modules/people/queries.js';
 
 export function createLeaveType(context, company, overrides = {}) {
@@ -28,4 +29,13 @@ export async function insertLeaveRequest({ db }, employee, values) {
         days,
         ...values,
     });
+}
+
+/** allowance is {leaveTypeId, year, totalDays}. */
+export function setAllowance(context, employee, allowance) {
+    return saveAllowances(context, employee.companyId, [{ ...allowance, employeeId: employee.id }]);
+}
+
+export function addHoliday(context, company, date) {
+    return saveHolidays(context, company.id, [{ date, name: 'Town festival' }]);
 }

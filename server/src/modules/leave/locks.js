@@ -3,7 +3,7 @@ import { sql } from 'kysely';
 
 const buildLockKey = id => sql`hashtextextended(${`leave:${id}`}, 0)`;
 
-/** Serialises the new requests of employee ({id, companyId}), and waits for a running recount. */
+/** Serialises the leave writes of employee ({id, companyId}), and waits for a running recount. */
 export async function lockEmployeeLeave(transaction, employee) {
     await sql`
         select pg_advisory_xact_lock_shared(${buildLockKey(employee.companyId)}),
@@ -11,7 +11,7 @@ export async function lockEmployeeLeave(transaction, employee) {
     `.execute(transaction);
 }
 
-/** Waits for the company's requests that are being created, and blocks new ones. */
+/** Waits for the company's running leave writes, and blocks new ones. */
 export async function lockCompanyLeave(transaction, companyId) {
     await sql`select pg_advisory_xact_lock(${buildLockKey(companyId)})`.execute(transaction);
 }

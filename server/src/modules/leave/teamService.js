@@ -1,0 +1,41 @@
+import { NotFoundError } from '../../errors.js';
+import { listActorTeams } from '../people/queries.js';
+import { listHolidays } from './absences.js';
+import { buildLeavePage } from './paging.js';
+import * as queries from './teamQueries.js';
+
+async function assertTeamVisible(db, actor, teamId) {
+    const teams = await listActorTeams(db, actor);
+    if (!teams.some(team => team.id === teamId)) {
+        throw new NotFoundError('Team');
+    }
+}
+
+export async function listTeamAbsences({ db }, actor, query) {
+    await assertTeamVisible(db, actor, query.teamId);
+    const rows = await queries.listTeamAbsences(db, { ...query, limit: query.limit + 1 });
+    return buildLeavePage(rows, query.limit);
+}
+
+export async function getAbsenceCounts({ db }, actor, query) {
+    await assertTeamVisible(db, actor, query.teamId);
+    const [days, holidays] = await Promise.all([
+        queries.countTeamAbsencesByDate(db, query),
+        listHolidays(db, actor.companyId, query),
+    ]);
+    return { days, holidays };
+}
+
+/** Adds `overlap` to each request: who else in the requester's team is away during it. */
+export async function addOverlaps(db, requests) {
+    const rows = [];
+    for (const teamId of new Set(requests.map(request => request.teamId))) {
+        const teamRequests = requests.filter(request => request.teamId === teamId);
+        rows.push(...(await queries.listOverlappingAbsences(db, teamId, teamRequests)));
+    }
+    return requests.map(request => {
+        const absences = rows.filter(row => row.requestId === request.id);
+        const colleagueCount = absences[0]?.colleagueCount ?? 0;
+        return { ...request, overlap: { colleagueCount, absences } };
+    });
+}
