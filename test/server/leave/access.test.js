@@ -7,7 +7,7 @@ const FEBRUARY = 'startDate=2027-02-01&endDate=2027-02-28';
 const REQUEST_ROUTES = [
     'GET /leave-requests/:id',
     'GET /leave-requests/:id/attachment',
-    'POST /leave-requests/:id/cancellation',
+    'POST /leave-requests/:id/cancel',
     'POST /leave-requests/:id/decision',
 ];
 const TEAM_ROUTES = [

@@ -33,7 +33,7 @@ export function setUpLeaveScenario() {
         postDecision: ({ id }, decision, person = scenario.manager) =>
             server.request(person, `POST /leave-requests/${id}/decision`, decision),
         postCancellation: ({ id }, person = scenario.employee) =>
-            server.request(person, `POST /leave-requests/${id}/cancellation`),
+            server.request(person, `POST /leave-requests/${id}/cancel`),
         setVacationDays: (totalDays, year = 2027) =>
             setAllowance(server.context, scenario.employee, {
                 leaveTypeId: scenario.vacation.id,

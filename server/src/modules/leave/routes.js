@@ -76,7 +76,7 @@ export default async function registerLeaveRoutes(app, { context }) {
     );
 
     app.post(
-        '/leave-requests/:id/cancellation',
+        '/leave-requests/:id/cancel',
         {
             schema: {
                 summary: "Cancel one's own pending or future leave",

@@ -1,0 +1,72 @@
+import { getIsoWeekday } from '@noonbell/domain/dates.js';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useFormat } from '../../hooks/useFormat.js';
+import { useToday } from '../../hooks/useNow.js';
+import { useProfile } from '../../hooks/useProfile.js';
+import { spacing } from '../../theme/tokens.js';
+import MonthGrid from '../common/MonthGrid.js';
+import AppText from '../ui/AppText.js';
+import AbsenceDay from './AbsenceDay.js';
+import AbsenceMarker from './AbsenceMarker.js';
+
+const NO_ABSENCES = { approvedCount: 0, pendingCount: 0 };
+
+/** A month with the number of absent people on each date. counts is a reply of GET /absence-counts. */
+export default function AbsenceGrid({ month, counts, selectedDate, onMonthChange, onDatePress }) {
+    const { t } = useTranslation();
+    const { formatDateLabel } = useFormat();
+    const { workWeek } = useProfile().company;
+    const today = useToday();
+
+    function renderDay(date) {
+        const isOnDate = item => item.date === date;
+        const { approvedCount, pendingCount } = counts?.days.find(isOnDate) ?? NO_ABSENCES;
+        const holiday = counts?.holidays.find(isOnDate);
+        const labels = [
+            formatDateLabel(date, 'long'),
+            holiday?.name,
+            approvedCount > 0 && t('leave.team.approvedCount', { count: approvedCount }),
+            pendingCount > 0 && t('leave.team.pendingCount', { count: pendingCount }),
+            date === selectedDate && t('leave.selected'),
+        ];
+        return (
+            <AbsenceDay
+                date={date}
+                label={labels.filter(Boolean).join(', ')}
+                approvedCount={approvedCount}
+                pendingCount={pendingCount}
+                isSelected={date === selectedDate}
+                isToday={date === today}
+                isDayOff={Boolean(holiday) || !workWeek.includes(getIsoWeekday(date))}
+                onPress={onDatePress}
+            />
+        );
+    }
+
+    return (
+        <MonthGrid month={month} onMonthChange={onMonthChange} renderDay={renderDay}>
+            <View aria-hidden style={styles.legend}>
+                {['approved', 'pending'].map(status => (
+                    <View key={status} style={styles.legendItem}>
+                        <AbsenceMarker status={status} />
+                        <AppText variant="caption" color="textSecondary">
+                            {t(`leave.filter.${status}`)}
+                        </AppText>
+                    </View>
+                ))}
+            </View>
+        </MonthGrid>
+    );
+}
+
+const styles = StyleSheet.create({
+    legend: {
+        flexDirection: 'row',
+        flexWrap: 'wrap',
+        justifyContent: 'center',
+        columnGap: spacing.lg,
+        padding: spacing.sm,
+    },
+    legendItem: { flexDirection: 'row', alignItems: 'center', gap: 6 },
+});

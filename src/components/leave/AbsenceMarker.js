@@ -1,0 +1,37 @@
+import { StyleSheet, View } from 'react-native';
+import { useTheme } from 'react-native-paper';
+import AppText from '../ui/AppText.js';
+
+const MARKER_SIZE = 18;
+
+/** A count of absent people: filled for 'approved', and a dashed outline for 'pending'. */
+export default function AbsenceMarker({ status, count }) {
+    const { leave, warning } = useTheme().tones;
+    const isApproved = status === 'approved';
+    const themedStyle = isApproved
+        ? { backgroundColor: leave.text, borderColor: leave.text }
+        : { backgroundColor: warning.tint, borderColor: warning.text };
+    return (
+        <View style={[styles.marker, !isApproved && styles.dashed, themedStyle]}>
+            <AppText
+                variant="captionStrong"
+                color={isApproved ? 'surface' : 'warning'}
+                allowFontScaling={false}
+            >
+                {count}
+            </AppText>
+        </View>
+    );
+}
+
+const styles = StyleSheet.create({
+    marker: {
+        minWidth: MARKER_SIZE,
+        height: MARKER_SIZE,
+        alignItems: 'center',
+        paddingHorizontal: 2,
+        borderWidth: 1,
+        borderRadius: 6,
+    },
+    dashed: { borderStyle: 'dashed' },
+});
