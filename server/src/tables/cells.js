@@ -29,9 +29,6 @@ function parseText(text) {
     if (/\p{Cc}/u.test(text)) {
         throw new CellError('The text contains a control character. Remove it.');
     }
-    if (SPREADSHEET_ERROR.test(text)) {
-        throw new CellError(`${quoteText(text)} is the result of a failed formula.`);
-    }
     return text;
 }
 
@@ -56,6 +53,9 @@ function parseNumber(text) {
 }
 
 function parseChoice(text, choices) {
+    if (Object.hasOwn(choices, text)) {
+        return text;
+    }
     const key = toMatchKey(text);
     const values = Object.keys(choices);
     const match = values.find(value => [value, ...choices[value]].map(toMatchKey).includes(key));
@@ -93,6 +93,9 @@ export function parseCell({ type = 'text', choices, required, schema }, cell, da
             throw new CellError('A value is required.');
         }
         return null;
+    }
+    if (SPREADSHEET_ERROR.test(text)) {
+        throw new CellError(`${quoteText(text)} is the result of a failed formula.`);
     }
     const value = PARSERS[type](text, { choices, dateOrder });
     const issue = schema?.safeParse(value).error?.issues[0];

@@ -9,6 +9,7 @@ export const DATE_ORDERS = ['day-first', 'month-first'];
 const MIDNIGHT_SUFFIX = /[ t](0?0:00(:00(\.0+)?)?z?|12:00(:00)? am)$/;
 const ORDINAL_SUFFIX = /(?<=\d)(st|nd|rd|th)\b/;
 const COMPACT_DATE = /^(\d{4})(\d{2})(\d{2})$/;
+const SERIAL_DATE = /^\d{5}$/;
 // The POSIX rule: two-digit years from 69 are in the 1900s.
 const CENTURY_PIVOT = 69;
 
@@ -79,6 +80,11 @@ export function inferDateOrder(texts) {
 
 /** Returns text as YYYY-MM-DD. Without dateOrder, text must have only one possible reading. */
 export function parseDate(text, dateOrder) {
+    if (SERIAL_DATE.test(text)) {
+        throw new CellError(
+            `${quoteText(text)} is a number. Format the column as dates and save again.`,
+        );
+    }
     const readings = listReadings(text);
     const candidates = dateOrder
         ? [readings.explicit, readings[dateOrder]]

@@ -1,9 +1,13 @@
+import { MAX_FILE_BYTES } from '@noonbell/domain/limits.js';
+import { strFromU8, strToU8, unzipSync, zipSync } from 'fflate';
 import readExcelFile from 'read-excel-file/node';
 import writeExcelFile from 'write-excel-file/node';
 import { formatCell } from './cells.js';
 import { TableError } from './errors.js';
 import { findHeader, listMissingColumns } from './header.js';
 
+const MAX_UNPACKED_BYTES = 5 * MAX_FILE_BYTES;
+const ERROR_CELL_TYPE = /(<(?:\w+:)?c\s[^<>]*?\bt=)["']e["']/g;
 const MAX_SHEET_ROWS = 1_048_575;
 const WIDTH_SAMPLE_ROW_COUNT = 200;
 const MAX_COLUMN_WIDTH = 50;
@@ -26,15 +30,45 @@ function chooseSheet(sheets, columns, sheetName) {
     return candidates[0] ?? sheets[0];
 }
 
+function unpackWorkbook(bytes) {
+    let unpackedBytes = 0;
+    return unzipSync(bytes, {
+        filter({ name, originalSize }) {
+            unpackedBytes += originalSize;
+            if (unpackedBytes > MAX_UNPACKED_BYTES) {
+                throw new TableError(
+                    `The workbook unpacks to more than ${MAX_UNPACKED_BYTES / 2 ** 20} MB. Split it.`,
+                );
+            }
+            return /\.(xml|rels)$/.test(name);
+        },
+    });
+}
+
+// read-excel-file returns a failed formula as a blank cell, and a blank cell can remove a stored
+// value. As text, such as #N/A, it is refused by row and column.
+function convertErrorCellsToText(bytes) {
+    const parts = Object.entries(unpackWorkbook(bytes)).map(([name, content]) => [
+        name,
+        strToU8(strFromU8(content).replace(ERROR_CELL_TYPE, '$1"str"')),
+    ]);
+    return Buffer.from(zipSync(Object.fromEntries(parts), { level: 0 }));
+}
+
 /** Returns the rows, as arrays of cells, of sheetName or else of the sheet that has columns. */
 export async function parseXlsx(bytes, columns, sheetName) {
-    const sheets = await readExcelFile(bytes).catch(error => {
+    try {
+        const sheets = await readExcelFile(convertErrorCellsToText(bytes));
+        return chooseSheet(sheets, columns, sheetName).data;
+    } catch (error) {
+        if (error instanceof TableError) {
+            throw error;
+        }
         throw new TableError(
             `The file is not a readable xlsx workbook (${error.message}). ` +
                 'Save it again as .xlsx, without a password.',
         );
-    });
-    return chooseSheet(sheets, columns, sheetName).data;
+    }
 }
 
 // A string is stored as a text cell, which a spreadsheet never evaluates.

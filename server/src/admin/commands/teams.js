@@ -17,7 +17,7 @@ const MANAGER_COLUMN = getPeopleColumn('managerEmail');
 const TEAM_COLUMNS = [NAME_COLUMN, MANAGER_COLUMN];
 
 const parseName = createValueParser(NAME_COLUMN);
-const parseManager = createValueParser(MANAGER_COLUMN);
+const parseManager = createValueParser({ ...MANAGER_COLUMN, required: false });
 
 async function runAdd({ context, company, options, output }, name) {
     await saveTeam(context, company, { name, managerEmail: convertBlankToNull(options.manager) });

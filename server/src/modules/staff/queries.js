@@ -84,3 +84,8 @@ export async function countReports(db, managerId) {
     `.execute(db);
     return rows[0].count;
 }
+
+/** Statistics from before a large import make each foreign key check scan a whole table. */
+export async function refreshKeyStatistics(db) {
+    await sql`analyze teams (id, company_id), employees (id, company_id)`.execute(db);
+}

@@ -14,6 +14,8 @@ import * as queries from './queries.js';
 import { listAffectedRooms, resyncRooms } from './resync.js';
 import { failFastErrors, loadLockedRoster } from './roster.js';
 
+const BULK_CHANGE_COUNT = 500;
+
 const runAsOneBatch = (items, processBatch) => processBatch(items);
 
 // The first contract is never in the future and nothing precedes it, so it cannot override a change.
@@ -26,6 +28,9 @@ function buildContract({ before, after }, { today, hoursFrom = today }) {
 }
 
 async function storeChanges(db, companyId, changes, contractDates) {
+    if (changes.length >= BULK_CHANGE_COUNT) {
+        await queries.refreshKeyStatistics(db);
+    }
     const accountIds = await queries.ensureAccounts(
         db,
         changes.map(({ after }) => after.email),
