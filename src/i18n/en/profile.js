@@ -1,1 +1,28 @@
-export default {};
+export default {
+    documents: { title: 'Documents', subtitle: 'Payslips and company documents' },
+    timeHistory: { title: 'Time history', subtitle: 'Hours, breaks and overtime' },
+    leave: { title: 'Leave', subtitle: 'Allowance and requests' },
+    job: {
+        title: 'Job information',
+        jobTitle: 'Job title',
+        department: 'Department',
+        team: 'Team',
+        manager: 'Manager',
+        contractHours: 'Contract hours',
+        hoursPerWeek: '{{hours}}h a week',
+        startDate: 'Start date',
+        notSet: 'Not set',
+        correctionHint: 'Your company admin can correct these details.',
+    },
+    settings: {
+        title: 'Settings',
+        subtitle: 'Notifications, language and account',
+        notifications: 'Notifications',
+        language: 'Language',
+        languageName: 'English',
+        account: 'Account',
+        signedInWith: { password: 'Signed in with a password', sso: 'Signed in with company SSO' },
+        changePassword: 'Change password',
+        version: 'Noonbell, version {{version}}',
+    },
+};

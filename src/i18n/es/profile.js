@@ -1,1 +1,31 @@
-export default {};
+export default {
+    documents: { title: 'Documentos', subtitle: 'Nóminas, contratos y normas' },
+    timeHistory: { title: 'Historial de horas', subtitle: 'Horas, pausas y horas extra' },
+    leave: { title: 'Ausencias', subtitle: 'Días disponibles y solicitudes' },
+    job: {
+        title: 'Datos laborales',
+        jobTitle: 'Puesto',
+        department: 'Departamento',
+        team: 'Equipo',
+        manager: 'Responsable',
+        contractHours: 'Horas de contrato',
+        hoursPerWeek: '{{hours}}h semanales',
+        startDate: 'Fecha de alta',
+        notSet: 'Sin indicar',
+        correctionHint: 'Tu empresa puede corregir estos datos.',
+    },
+    settings: {
+        title: 'Ajustes',
+        subtitle: 'Avisos, idioma y cuenta',
+        notifications: 'Notificaciones',
+        language: 'Idioma',
+        languageName: 'Español',
+        account: 'Cuenta',
+        signedInWith: {
+            password: 'Sesión iniciada con contraseña',
+            sso: 'Sesión iniciada con el SSO de la empresa',
+        },
+        changePassword: 'Cambiar contraseña',
+        version: 'Noonbell, versión {{version}}',
+    },
+};
