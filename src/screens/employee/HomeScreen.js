@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { useDispatch } from 'react-redux';
+import ApprovalsRow from '../../components/approvals/ApprovalsRow.js';
 import LiveAttendanceRow from '../../components/attendance/LiveAttendanceRow.js';
 import NextShiftRow from '../../components/calendar/NextShiftRow.js';
 import ShiftCaption from '../../components/calendar/ShiftCaption.js';
@@ -12,6 +13,8 @@ import WeekTotalTile from '../../components/history/WeekTotalTile.js';
 import Greeting from '../../components/home/Greeting.js';
 import HomeHeader from '../../components/home/HomeHeader.js';
 import HomeMenu from '../../components/home/HomeMenu.js';
+import LeaveBalanceTile from '../../components/leave/LeaveBalanceTile.js';
+import PendingRequestsTile from '../../components/leave/PendingRequestsTile.js';
 import ListGroup from '../../components/ui/ListGroup.js';
 import SectionHeader from '../../components/ui/SectionHeader.js';
 import SplitRow from '../../components/ui/SplitRow.js';
@@ -36,10 +39,13 @@ export default function HomeScreen() {
             <ClockAlerts />
             <SplitRow minItemWidth={80}>
                 <WeekTotalTile />
+                <LeaveBalanceTile />
+                <PendingRequestsTile />
             </SplitRow>
             <SectionHeader title={t('common.today')} />
             <ListGroup>
                 {isManager && <LiveAttendanceRow />}
+                {isManager && <ApprovalsRow />}
                 <NextShiftRow />
             </ListGroup>
             <TodayTimeline />
