@@ -39,10 +39,13 @@ export async function joinRealtimeCluster({ databaseUrl, logger }) {
         await once(listenClient, 'drain');
     }
 
+    // Publishing uses one connection, so this query completes after every queued message.
+    const drainPublisher = () => pool.query('select 1').catch(() => {});
+
     async function close() {
-        // Publishing uses one connection, so this query completes after every queued emit.
-        await pool.query('select 1').catch(() => {});
+        await drainPublisher();
         await io.of('/').adapter.close();
+        await drainPublisher();
         await pool.end();
     }
 
