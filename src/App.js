@@ -27,7 +27,7 @@ export default function App({ services }) {
     const store = getStore(services);
     const theme = useColorScheme() === 'dark' ? darkTheme : lightTheme;
     return (
-        <GestureHandlerRootView style={styles.root}>
+        <GestureHandlerRootView style={[styles.root, { backgroundColor: theme.colors.page }]}>
             <ServicesContext value={services}>
                 <StoreProvider store={store}>
                     <SafeAreaProvider initialMetrics={initialWindowMetrics}>

@@ -1,4 +1,5 @@
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { useEffect } from 'react';
+import { Keyboard, ScrollView, StyleSheet, View } from 'react-native';
 import { Dialog, Portal, useTheme } from 'react-native-paper';
 import { radii, spacing } from '../../theme/tokens.js';
 import AppText from './AppText.js';
@@ -8,6 +9,8 @@ import IconTile from './IconTile.js';
 /** Open while mounted. actions are Button props, in order from the top. */
 export default function ChoiceDialog({ icon, tone = 'brand', title, message, actions, onDismiss }) {
     const { colors } = useTheme();
+    // The dialog does not avoid the keyboard, which would cover its buttons.
+    useEffect(() => Keyboard.dismiss(), []);
     return (
         <Portal>
             <Dialog
