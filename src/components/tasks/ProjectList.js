@@ -1,0 +1,68 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useCachedPages } from '../../hooks/useCachedQuery.js';
+import { useProjectTeamName } from '../../hooks/useProjectTeamName.js';
+import { tasksApi } from '../../store/tasks/tasks.api.js';
+import CardList from '../common/CardList.js';
+import Card from '../ui/Card.js';
+import ChipGroup from '../ui/ChipGroup.js';
+import EmptyMessage from '../ui/EmptyMessage.js';
+import NoProjectsMessage from './NoProjectsMessage.js';
+import ProgressRow from './ProgressRow.js';
+import ProjectTile from './ProjectTile.js';
+
+const FILTERS = ['active', 'archived'];
+
+export default function ProjectList({ header }) {
+    const { t } = useTranslation();
+    const navigation = useNavigation();
+    const getTeamName = useProjectTeamName();
+    const [filter, setFilter] = useState('active');
+    const archived = filter === 'archived';
+    const query = useCachedPages(tasksApi.endpoints.listProjects, { archived });
+    const options = FILTERS.map(value => ({ value, label: t(`tasks.filters.${value}.label`) }));
+
+    function renderProject(project) {
+        return (
+            <Card isFlush onPress={() => navigation.navigate('ProjectDetail', { id: project.id })}>
+                <ProgressRow
+                    title={project.name}
+                    note={getTeamName(project)}
+                    leading={<ProjectTile project={project} />}
+                    taskCounts={project.taskCounts}
+                />
+            </Card>
+        );
+    }
+
+    return (
+        <CardList
+            isSeparated
+            query={query}
+            renderItem={renderProject}
+            header={
+                <>
+                    {header}
+                    <ChipGroup
+                        label={t('tasks.status')}
+                        options={options}
+                        value={filter}
+                        onChange={setFilter}
+                    />
+                </>
+            }
+            empty={
+                archived ? (
+                    <EmptyMessage
+                        icon="archive-outline"
+                        title={t('tasks.filters.archived.emptyTitle')}
+                        message={t('tasks.filters.archived.emptyMessage')}
+                    />
+                ) : (
+                    <NoProjectsMessage onCreate={() => navigation.navigate('ProjectForm')} />
+                )
+            }
+        />
+    );
+}
