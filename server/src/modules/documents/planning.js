@@ -1,6 +1,6 @@
 // A plan has one entry per file: {filePath, recipient, checksum, action, problem?, replacedId?}.
 // action is 'publish', 'replace', 'skip' or 'refuse'. recipient is null for the whole company.
-import { createHash } from 'node:crypto';
+import { hash } from 'node:crypto';
 import { readFile, readdir, stat } from 'node:fs/promises';
 import { basename, join, parse } from 'node:path';
 import { MAX_FILE_BYTES, MAX_IMPORT_ROWS } from '@noonbell/domain/limits.js';
@@ -36,9 +36,7 @@ async function inspectFile(entry, category) {
     } catch (error) {
         return refuseEntry(entry, error.message);
     }
-    const checksum = createHash('sha256')
-        .update(await readFile(entry.filePath))
-        .digest('hex');
+    const checksum = hash('sha256', await readFile(entry.filePath));
     return { ...entry, checksum };
 }
 
