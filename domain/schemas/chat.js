@@ -3,7 +3,7 @@ import { MAX_GROUP_MEMBERS } from '../limits.js';
 import { createTextSchema, defineRule, idSchema, pageSizeSchema } from './common.js';
 import { personSchema } from './people.js';
 
-export const MAX_MESSAGE_LENGTH = 4000;
+const MAX_MESSAGE_LENGTH = 4000;
 const MAX_GROUP_NAME_LENGTH = 80;
 const MIN_GROUP_MEMBERS = 3;
 
@@ -23,7 +23,7 @@ const otherMemberIdsSchema = z
     )
     .describe('Employee ids, without the caller.');
 
-export const newGroupSchema = z.object({
+const newGroupSchema = z.object({
     id: idSchema,
     kind: z.literal('group'),
     name: groupNameSchema,

@@ -3,28 +3,28 @@ import { createEmitter } from '../../src/utils/emitter.js';
 
 /**
  * An in-process emitter with the server's event names. `emit` delivers a server event, and
- * `requestHandlers[eventName]` answers a request from the app.
+ * `requestHandlers[eventName](payload, token)` answers a request from the app.
  */
 export function createFakeRealtime() {
     const { subscribe, emit } = createEmitter();
     const requestHandlers = {};
-    let isConnected = false;
+    let connectedToken = null;
     return {
         subscribe,
         emit,
         requestHandlers,
-        isConnected: () => isConnected,
-        connect() {
-            isConnected = true;
+        isConnected: () => connectedToken !== null,
+        connect(token) {
+            connectedToken = token;
         },
         disconnect() {
-            isConnected = false;
+            connectedToken = null;
         },
         async request(eventName, payload) {
-            if (!isConnected) {
+            if (connectedToken === null) {
                 throw createNetworkError('The socket is not connected');
             }
-            return requestHandlers[eventName](payload);
+            return requestHandlers[eventName](payload, connectedToken);
         },
     };
 }

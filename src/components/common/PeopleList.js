@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useCachedPages } from '../../hooks/useCachedQuery.js';
@@ -12,12 +12,23 @@ import ListRow from '../ui/ListRow.js';
 import SearchField from '../ui/SearchField.js';
 import CardList from './CardList.js';
 
+const MIN_VISIBLE_COUNT = 20;
+
 /** A searchable list of colleagues to select from. filter is {scope?, teamId?} of GET /people. */
 export default function PeopleList({ filter, selectedIds, hiddenIds = [], onToggle }) {
     const { t } = useTranslation();
     const [searchText, setSearchText] = useState('');
     const search = useDebouncedValue(searchText.trim());
     const query = useCachedPages(peopleApi.endpoints.listPeople, { ...filter, search });
+    const people = query.data?.filter(person => !hiddenIds.includes(person.id));
+
+    // Hidden people can fill whole pages, which leaves nothing to scroll to the next page with.
+    const needsNextPage = query.hasMore && !query.error && people?.length < MIN_VISIBLE_COUNT;
+    useEffect(() => {
+        if (needsNextPage) {
+            query.loadMore();
+        }
+    });
 
     function renderPerson(person) {
         const isSelected = selectedIds.includes(person.id);
@@ -50,14 +61,16 @@ export default function PeopleList({ filter, selectedIds, hiddenIds = [], onTogg
             />
             <CardList
                 query={query}
-                items={query.data?.filter(person => !hiddenIds.includes(person.id))}
+                items={people}
                 renderItem={renderPerson}
                 empty={
-                    <EmptyMessage
-                        icon="account-search-outline"
-                        title={t('common.people.emptyTitle')}
-                        message={t('common.people.emptyMessage')}
-                    />
+                    query.hasMore ? null : (
+                        <EmptyMessage
+                            icon="account-search-outline"
+                            title={t(search ? 'common.people.emptyTitle' : 'chat.nobodyElseTitle')}
+                            message={search && t('common.people.emptyMessage')}
+                        />
+                    )
                 }
             />
         </>

@@ -2,12 +2,12 @@ import { describeNotification } from '@noonbell/domain/notificationText.js';
 import { useEffect } from 'react';
 import Toast from 'react-native-toast-message';
 import { useStore } from 'react-redux';
+import { useOpenNotification } from '../../hooks/useOpenNotification.js';
 import i18n from '../../i18n/i18n.js';
 import { useServices } from '../../services/ServicesContext.js';
 import { selectOpenConversationId } from '../../store/chat/chat.slice.js';
 import { showToast } from '../../utils/toast.js';
 import { getNotificationAppearance } from './notificationAppearance.js';
-import { useOpenNotification } from './useOpenNotification.js';
 
 /** Shows each alert of the push service as a toast, except for the conversation on screen. */
 export default function NotificationAlerts() {

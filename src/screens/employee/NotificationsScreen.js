@@ -3,11 +3,12 @@ import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import CardList from '../../components/common/CardList.js';
 import ScreenLayout from '../../components/common/ScreenLayout.js';
+import TimezoneNote from '../../components/common/TimezoneNote.js';
 import NotificationRow from '../../components/notifications/NotificationRow.js';
-import { useOpenNotification } from '../../components/notifications/useOpenNotification.js';
 import EmptyMessage from '../../components/ui/EmptyMessage.js';
 import { useCachedPages } from '../../hooks/useCachedQuery.js';
 import { useFormat } from '../../hooks/useFormat.js';
+import { useOpenNotification } from '../../hooks/useOpenNotification.js';
 import { useProfile } from '../../hooks/useProfile.js';
 import { notificationsApi } from '../../store/notifications/notifications.api.js';
 import { showErrorToast } from '../../utils/toast.js';
@@ -49,6 +50,7 @@ export default function NotificationsScreen() {
             <CardList
                 query={query}
                 items={items}
+                header={<TimezoneNote />}
                 renderItem={item => (
                     <NotificationRow
                         notification={item}

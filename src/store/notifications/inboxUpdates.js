@@ -1,4 +1,4 @@
-import { findLoadedItem, moveItemToTop, patchOrInvalidate } from './liveUpdates.js';
+import { findLoadedItem, moveItemToTop, patchOrInvalidate } from '../liveUpdates.js';
 import { markLoadedItemsRead } from './notifications.api.js';
 
 const INBOX_QUERY = { endpointName: 'listNotifications', tags: ['Notifications'] };

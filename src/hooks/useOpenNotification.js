@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useCallback } from 'react';
 import { useDispatch } from 'react-redux';
-import { notificationsApi } from '../../store/notifications/notifications.api.js';
+import { notificationsApi } from '../store/notifications/notifications.api.js';
 
 const ROUTES_BY_TARGET_TYPE = {
     leave_request: 'LeaveRequestDetail',

@@ -1,6 +1,6 @@
 // Applies socket events to cached replies, so that a busy conversation causes no requests.
-import { api } from '../api.js';
-import { selectToken } from '../session/session.slice.js';
+import { api } from './api.js';
+import { selectToken } from './session/session.slice.js';
 
 /**
  * Calls applyEvent with a draft of the query's data. When there is no data, or applyEvent returns

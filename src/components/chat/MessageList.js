@@ -1,0 +1,131 @@
+import { countReaders } from '@noonbell/domain/chat.js';
+import { FlashList } from '@shopify/flash-list';
+import { useEffect, useMemo, useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { useTheme } from 'react-native-paper';
+import { useFormat } from '../../hooks/useFormat.js';
+import { useProfile } from '../../hooks/useProfile.js';
+import { TOUCH_TARGET, spacing } from '../../theme/tokens.js';
+import TimezoneNote from '../common/TimezoneNote.js';
+import Button from '../ui/Button.js';
+import IconButton from '../ui/IconButton.js';
+import MessageRow from './MessageRow.js';
+
+const CHAT_SCROLLING = {
+    startRenderingFromBottom: true,
+    autoscrollToBottomThreshold: 0.2,
+    animateAutoScrollToBottom: false,
+};
+const SCROLLED_BACK_DISTANCE = 400;
+
+const getMessageKey = message => message.id;
+
+function OlderMessagesStatus({ hasFailed, onRetry }) {
+    const { t } = useTranslation();
+    const { colors } = useTheme();
+    return (
+        <View style={styles.olderStatus}>
+            {hasFailed ? (
+                <Button
+                    variant="text"
+                    icon="refresh"
+                    label={t('chat.loadOlder')}
+                    onPress={onRetry}
+                />
+            ) : (
+                <ActivityIndicator aria-label={t('common.loading')} color={colors.link} />
+            )}
+        </View>
+    );
+}
+
+/** history is the result of useMessageHistory. unsentMessages follow its messages. */
+export default function MessageList({
+    history,
+    unsentMessages,
+    members = [],
+    isGroup,
+    firstUnreadSequence,
+}) {
+    const { t } = useTranslation();
+    const { employee } = useProfile();
+    const formatters = useFormat();
+    const listRef = useRef(null);
+    const [isScrolledBack, setIsScrolledBack] = useState(false);
+    const messages = useMemo(
+        () => [...history.messages, ...unsentMessages],
+        [history.messages, unsentMessages],
+    );
+
+    const lastUnsentId = unsentMessages.at(-1)?.id;
+    useEffect(() => {
+        if (lastUnsentId) {
+            listRef.current.scrollToEnd({ animated: false });
+        }
+    }, [lastUnsentId]);
+
+    function handleScroll({ nativeEvent: { contentSize, contentOffset, layoutMeasurement } }) {
+        const distanceToEnd = contentSize.height - contentOffset.y - layoutMeasurement.height;
+        setIsScrolledBack(distanceToEnd > SCROLLED_BACK_DISTANCE);
+    }
+
+    function renderMessage({ item: message, index }) {
+        return (
+            <MessageRow
+                message={message}
+                previousMessage={messages[index - 1]}
+                isFirstUnread={message.sequence === firstUnreadSequence}
+                isGroup={isGroup}
+                readerCount={message.senderId === employee.id ? countReaders(message, members) : 0}
+                formatters={formatters}
+            />
+        );
+    }
+
+    return (
+        <View style={styles.container}>
+            <FlashList
+                ref={listRef}
+                data={messages}
+                renderItem={renderMessage}
+                keyExtractor={getMessageKey}
+                ListHeaderComponent={
+                    history.hasOlder ? (
+                        <OlderMessagesStatus
+                            hasFailed={history.hasOlderFailed}
+                            onRetry={history.loadOlder}
+                        />
+                    ) : null
+                }
+                ListFooterComponent={TimezoneNote}
+                ListFooterComponentStyle={styles.footer}
+                maintainVisibleContentPosition={CHAT_SCROLLING}
+                onStartReached={history.loadOlder}
+                onStartReachedThreshold={1}
+                onScroll={handleScroll}
+                keyboardShouldPersistTaps="handled"
+                tabIndex={0}
+                contentContainerStyle={styles.content}
+            />
+            {isScrolledBack && (
+                <View style={styles.latestButton}>
+                    <IconButton
+                        icon="chevron-double-down"
+                        variant="filled"
+                        label={t('chat.scrollToLatest')}
+                        onPress={() => listRef.current.scrollToEnd({ animated: false })}
+                    />
+                </View>
+            )}
+        </View>
+    );
+}
+
+const styles = StyleSheet.create({
+    container: { flex: 1 },
+    content: { paddingHorizontal: spacing.lg },
+    footer: { paddingVertical: 6 },
+    olderStatus: { minHeight: TOUCH_TARGET, justifyContent: 'center' },
+    latestButton: { position: 'absolute', right: spacing.lg, bottom: spacing.md },
+});
