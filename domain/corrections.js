@@ -31,18 +31,25 @@ export function diffEvents(recordedEvents, proposedEvents) {
  */
 export function listChanges(recordedEvents, proposedEvents) {
     const { addedEvents, removedEvents } = diffEvents(recordedEvents, proposedEvents);
-    const changes = addedEvents.map(({ type, at }) => ({ type, from: null, to: at }));
-    for (const { type, at } of removedEvents) {
-        const getDistanceMs = change => Math.abs(toEpochMs(change.to) - toEpochMs(at));
-        const [nearestAddition] = changes
-            .filter(change => change.type === type && change.from === null)
-            .sort((a, b) => getDistanceMs(a) - getDistanceMs(b));
-        if (nearestAddition) {
-            nearestAddition.from = at;
-        } else {
-            changes.push({ type, from: at, to: null });
+    const additions = addedEvents.map(({ type, at }) => ({ type, from: null, to: at }));
+    const removals = removedEvents.map(({ type, at }) => ({ type, from: at, to: null }));
+    const candidateMoves = removals.flatMap(removal =>
+        additions
+            .filter(addition => addition.type === removal.type)
+            .map(addition => {
+                const distanceMs = Math.abs(toEpochMs(addition.to) - toEpochMs(removal.from));
+                return { removal, addition, distanceMs };
+            }),
+    );
+    for (const { removal, addition } of candidateMoves.sort(
+        (a, b) => a.distanceMs - b.distanceMs,
+    )) {
+        if (removal.to === null && addition.from === null) {
+            removal.to = addition.to;
+            addition.from = removal.from;
         }
     }
+    const changes = [...additions, ...removals.filter(removal => removal.to === null)];
     return changes.sort((a, b) => toEpochMs(a.to ?? a.from) - toEpochMs(b.to ?? b.from));
 }
 
