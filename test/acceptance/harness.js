@@ -27,10 +27,12 @@ async function provideOpenApp({ browser, server }, provide) {
 
 /**
  * `server` is the real server on a database of its own, shared by the tests of a worker.
+ * `emptyServer` is one for a single test, whose database has no company.
  * `openApp(person, contextOptions)` opens a phone-sized page. An uncaught page error fails the test.
  */
 export const test = baseTest.extend({
     server: [provideServer, { scope: 'worker' }],
+    emptyServer: provideServer,
     openApp: provideOpenApp,
 });
 

@@ -7,6 +7,7 @@ import EmailField from '../../components/auth/EmailField.js';
 import NewPasswordField from '../../components/auth/NewPasswordField.js';
 import ResendCodeButton from '../../components/auth/ResendCodeButton.js';
 import SubmitButton from '../../components/auth/SubmitButton.js';
+import DiscardGuard from '../../components/common/DiscardGuard.js';
 import IconButton from '../../components/ui/IconButton.js';
 import { useSchemaForm } from '../../hooks/useSchemaForm.js';
 import { resetPassword } from '../../store/auth/account.thunks.js';
@@ -45,6 +46,7 @@ export default function ResetPasswordScreen({ navigation, route }) {
             <NewPasswordField form={form} />
             <SubmitButton form={form} label={t('auth.reset.submit')} />
             <ResendCodeButton email={email} isCodeJustSent={isCodeJustSent} />
+            <DiscardGuard form={form} />
         </AuthLayout>
     );
 }
