@@ -8,7 +8,7 @@ import { listOverlaps } from './shiftQueries.js';
 
 const MAX_LISTED_CLASHES = 5;
 
-/** Returns each employee's absences around proposals, as intervals with a status. */
+/** Returns each employee's absences around proposals, each with its interval. */
 async function loadAbsenceIntervals(db, proposals, timezone) {
     const extent = proposals.reduce((range, { start, end }) => ({
         start: start < range.start ? start : range.start,
@@ -20,13 +20,18 @@ async function loadAbsenceIntervals(db, proposals, timezone) {
         ...getCoveredDates(extent, timezone),
     });
     for (const absence of absences) {
-        const interval = { ...getAbsenceInterval(absence, timezone), status: absence.status };
+        const interval = { ...absence, ...getAbsenceInterval(absence, timezone) };
         intervalsByEmployeeId.get(absence.employeeId).push(interval);
     }
     return intervalsByEmployeeId;
 }
 
-/** Adds isDuplicate and clashReason, which is null without a clash, to each proposal. */
+function buildLeaveClash(proposal, absence) {
+    const since = absence.start > proposal.start ? absence.start : proposal.start;
+    return { reason: `${absence.status}_leave`, since };
+}
+
+/** Adds isDuplicate and clash, which is {reason, since} or null, to each proposal. */
 export async function detectClashes(db, proposals, timezone) {
     if (proposals.length === 0) {
         return [];
@@ -39,18 +44,18 @@ export async function detectClashes(db, proposals, timezone) {
         const absence = absencesByEmployeeId
             .get(proposal.employeeId)
             .find(interval => hasOverlap(interval, proposal));
-        const shiftReason = overlap ? 'shift' : null;
+        const shiftClash = overlap ? { reason: 'shift', since: proposal.start } : null;
         return {
             ...proposal,
             isDuplicate: Boolean(overlap?.isDuplicate),
-            clashReason: absence ? `${absence.status}_leave` : shiftReason,
+            clash: absence ? buildLeaveClash(proposal, absence) : shiftClash,
         };
     });
 }
 
 /** Returns the results of detectClashes that onClash lets through, or throws shift_clash. */
 export function applyClashPolicy(proposals, { onClash, timezone }) {
-    const clashing = proposals.filter(proposal => proposal.clashReason);
+    const clashing = proposals.filter(proposal => proposal.clash);
     if (onClash === 'refuse' && clashing.length > 0) {
         throw new RequestError(409, 'shift_clash', 'A shift overlaps leave or another shift', {
             clashCount: clashing.length,
@@ -58,10 +63,10 @@ export function applyClashPolicy(proposals, { onClash, timezone }) {
             clashes: clashing.slice(0, MAX_LISTED_CLASHES).map(proposal => ({
                 employeeId: proposal.employeeId,
                 fullName: proposal.fullName,
-                date: toZonedDate(proposal.start, timezone),
-                reason: proposal.clashReason,
+                date: toZonedDate(proposal.clash.since, timezone),
+                reason: proposal.clash.reason,
             })),
         });
     }
-    return onClash === 'skip' ? proposals.filter(proposal => !proposal.clashReason) : proposals;
+    return onClash === 'skip' ? proposals.filter(proposal => !proposal.clash) : proposals;
 }
