@@ -4,6 +4,7 @@ import { getDay } from '@noonbell/domain/schedule.js';
 import { weakMapMemoize } from '@reduxjs/toolkit';
 import { useEffect, useMemo } from 'react';
 import { useSelector } from 'react-redux';
+import { useServices } from '../services/ServicesContext.js';
 import { attendanceApi } from '../store/attendance/attendance.api.js';
 import { selectLiveTimelines } from '../store/attendance/liveTimelines.slice.js';
 import { selectIsOnline } from '../store/device.slice.js';
@@ -36,20 +37,21 @@ function createRowBuilder(nowMs, timezone) {
  */
 export function useAttendance() {
     const { timezone } = useProfile().company;
+    const { realtime } = useServices();
     const query = useCachedQuery(attendanceApi.endpoints.getAttendance);
     const timelines = useSelector(selectLiveTimelines);
     const isOnline = useSelector(selectIsOnline);
     const tickMs = useTimeDerivedValue(nowMs => nowMs - (nowMs % TICK_MS), SECOND_MS);
     const { data, error, refetch } = query;
 
-    // A reply holds the shifts of one date. Offline, the failed request is what freezes the rows.
+    // A reply holds the shifts of one date. Without a socket each tick polls, and a failure freezes the rows.
     const today = toZonedDate(tickMs, timezone);
     const isOutdated = data !== undefined && toZonedDate(data.serverTime, timezone) < today;
     useEffect(() => {
-        if (isOutdated || !isOnline) {
+        if (isOutdated || !isOnline || !realtime.isConnected()) {
             refetch();
         }
-    }, [isOutdated, isOnline, tickMs, refetch]);
+    }, [isOutdated, isOnline, tickMs, realtime, refetch]);
 
     const frozenAtMs = data && error ? getLastUpdateMs(data, timelines) : null;
     const evaluatedAtMs = frozenAtMs ?? tickMs;

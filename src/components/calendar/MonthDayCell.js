@@ -1,10 +1,10 @@
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useTheme } from 'react-native-paper';
+import { radii } from '../../theme/tokens.js';
 import AppText from '../ui/AppText.js';
 import Touchable from '../ui/Touchable.js';
-import DayNumber from './DayNumber.js';
 import EntryMarks from './EntryMarks.js';
 
 const EMPTY_SUMMARY = { shiftCount: 0, absenceCount: 0, eventCount: 0, holidayName: null };
@@ -19,7 +19,7 @@ function MonthDayCell({
     onSelect,
 }) {
     const { t } = useTranslation();
-    const { tones } = useTheme();
+    const { colors, tones } = useTheme();
     const { shiftCount, firstShiftStart } = summary;
     const kinds = [
         summary.absenceCount > 0 && 'absence',
@@ -31,28 +31,31 @@ function MonthDayCell({
         ...(shiftCount > 0 ? [t('calendar.shiftCount', { count: shiftCount })] : []),
         ...kinds.map(kind => t(`calendar.kind.${kind}`)),
     ];
+    const restingBackground = shiftCount > 0 ? tones.schedule.tint : colors.surface;
+    const backgroundColor = isSelected ? colors.action : restingBackground;
+    const borderColor = isToday ? colors.link : backgroundColor;
     return (
         <Touchable
             role="radio"
             aria-checked={isSelected}
             aria-label={labelParts.join(', ')}
             onPress={() => onSelect(date)}
-            style={styles.cell}
+            style={[styles.cell, { backgroundColor, borderColor }]}
         >
-            <DayNumber date={date} isSelected={isSelected} isToday={isToday} />
+            <AppText variant="bodyStrong" color={isSelected ? 'onAction' : 'text'} isCompact>
+                {Number(date.slice(8))}
+            </AppText>
             {shiftCount > 0 && (
-                <View style={[styles.shifts, { backgroundColor: tones.schedule.tint }]}>
-                    <AppText
-                        variant="captionStrong"
-                        color="schedule"
-                        allowFontScaling={false}
-                        numberOfLines={1}
-                    >
-                        {isTeam ? shiftCount : format.formatTime(firstShiftStart)}
-                    </AppText>
-                </View>
+                <AppText
+                    variant="caption"
+                    color={isSelected ? 'onAction' : 'schedule'}
+                    allowFontScaling={false}
+                    style={styles.shifts}
+                >
+                    {isTeam ? shiftCount : format.formatTime(firstShiftStart)}
+                </AppText>
             )}
-            {kinds.length > 0 && <EntryMarks kinds={kinds} />}
+            {kinds.length > 0 && <EntryMarks kinds={kinds} isOnAction={isSelected} />}
         </Touchable>
     );
 }
@@ -60,6 +63,14 @@ function MonthDayCell({
 export default memo(MonthDayCell);
 
 const styles = StyleSheet.create({
-    cell: { alignSelf: 'stretch', minHeight: 56, alignItems: 'center', gap: 2 },
-    shifts: { alignSelf: 'stretch', alignItems: 'center', marginHorizontal: 1, borderRadius: 5 },
+    cell: {
+        alignSelf: 'stretch',
+        minHeight: 54,
+        alignItems: 'center',
+        marginHorizontal: 1,
+        paddingVertical: 3,
+        borderWidth: 1,
+        borderRadius: radii.tile,
+    },
+    shifts: { letterSpacing: -0.3 },
 });

@@ -2,17 +2,18 @@ import { useState } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { useTheme } from 'react-native-paper';
 import { useFormat } from '../../hooks/useFormat.js';
 import { useToday } from '../../hooks/useNow.js';
-import { TOUCH_TARGET, spacing } from '../../theme/tokens.js';
+import { TOUCH_TARGET, radii, spacing } from '../../theme/tokens.js';
 import MonthGrid from '../common/MonthGrid.js';
 import AppText from '../ui/AppText.js';
 import Touchable from '../ui/Touchable.js';
-import DayNumber from './DayNumber.js';
 
 /** Picks the `dates` of a form on a month grid, one tap for each. */
 export default function ShiftDatesField({ form }) {
     const { t } = useTranslation();
+    const { colors, tones } = useTheme();
     const { formatDateLabel } = useFormat();
     const today = useToday();
     const { field, fieldState } = useController({ control: form.control, name: 'dates' });
@@ -29,9 +30,15 @@ export default function ShiftDatesField({ form }) {
                 aria-checked={isSelected}
                 aria-label={formatDateLabel(date, 'long')}
                 onPress={toggleDate}
-                style={styles.cell}
+                style={[
+                    styles.cell,
+                    date === today && { backgroundColor: tones.brand.tint },
+                    isSelected && { backgroundColor: colors.action },
+                ]}
             >
-                <DayNumber date={date} isSelected={isSelected} isToday={date === today} size={36} />
+                <AppText variant="bodyStrong" color={isSelected ? 'onAction' : 'text'} isCompact>
+                    {Number(date.slice(8))}
+                </AppText>
             </Touchable>
         );
     }
@@ -57,6 +64,8 @@ const styles = StyleSheet.create({
         height: TOUCH_TARGET,
         alignItems: 'center',
         justifyContent: 'center',
+        marginHorizontal: 1,
+        borderRadius: radii.tile,
     },
     summary: { paddingBottom: spacing.xs },
 });

@@ -11,13 +11,18 @@ export function getMinuteOfDay(instant, timezone) {
     return hours * 60 + minutes;
 }
 
-function buildBlock(entry, day, timezone) {
+function buildSpan(entry, day, timezone) {
     const { start, end } = entry.item;
     const actualStartMinute = start <= day.start ? 0 : getMinuteOfDay(start, timezone);
     const actualEndMinute = end >= day.end ? DAY_MINUTES : getMinuteOfDay(end, timezone);
     const startMinute = Math.min(actualStartMinute, DAY_MINUTES - MIN_BLOCK_MINUTES);
     const endMinute = Math.max(actualEndMinute, startMinute + MIN_BLOCK_MINUTES);
-    return { entry, startMinute, endMinute };
+    return { entry, startMinute, endMinute, isContinuation: start < day.start };
+}
+
+// Only the end of a continuation from the previous day is needed, which saves the empty night hours.
+function getFirstVisibleHour({ startMinute, endMinute, isContinuation }) {
+    return Math.floor((isContinuation ? endMinute - MIN_BLOCK_MINUTES : startMinute) / 60);
 }
 
 /**
@@ -25,27 +30,27 @@ function buildBlock(entry, day, timezone) {
  * lastHour}; each block takes the first column in which it overlaps no other.
  */
 export function layoutTimeline(day, timezone) {
-    const columnEndMinutes = [];
-    const blocks = day.entries
+    const spans = day.entries
         .filter(entry => entry.isTimed)
-        .map(entry => buildBlock(entry, day, timezone))
-        .sort((a, b) => a.startMinute - b.startMinute)
-        .map(block => {
-            const freeIndex = columnEndMinutes.findIndex(minute => minute <= block.startMinute);
-            const columnIndex = freeIndex < 0 ? columnEndMinutes.length : freeIndex;
-            columnEndMinutes[columnIndex] = block.endMinute;
-            return { ...block, columnIndex };
-        });
-    return {
-        blocks,
-        columnCount: Math.max(1, columnEndMinutes.length),
-        firstHour: Math.min(
-            DEFAULT_FIRST_HOUR,
-            ...blocks.map(block => Math.floor(block.startMinute / 60)),
-        ),
-        lastHour: Math.max(
-            DEFAULT_LAST_HOUR,
-            ...blocks.map(block => Math.ceil(block.endMinute / 60)),
-        ),
-    };
+        .map(entry => buildSpan(entry, day, timezone))
+        .sort((a, b) => a.startMinute - b.startMinute);
+    const firstHour = Math.min(DEFAULT_FIRST_HOUR, ...spans.map(getFirstVisibleHour));
+    const lastHour = Math.max(
+        DEFAULT_LAST_HOUR,
+        ...spans.map(span => Math.ceil(span.endMinute / 60)),
+    );
+
+    const columnEndMinutes = [];
+    const blocks = spans.map(({ entry, startMinute, endMinute }) => {
+        const freeIndex = columnEndMinutes.findIndex(minute => minute <= startMinute);
+        const columnIndex = freeIndex < 0 ? columnEndMinutes.length : freeIndex;
+        columnEndMinutes[columnIndex] = endMinute;
+        return {
+            entry,
+            startMinute: Math.max(startMinute, firstHour * 60),
+            endMinute,
+            columnIndex,
+        };
+    });
+    return { blocks, columnCount: Math.max(1, columnEndMinutes.length), firstHour, lastHour };
 }

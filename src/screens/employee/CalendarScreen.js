@@ -9,23 +9,33 @@ import ScreenLayout from '../../components/common/ScreenLayout.js';
 import { useToday } from '../../hooks/useNow.js';
 import { useProfile } from '../../hooks/useProfile.js';
 
-/** Returns [date, setDate]. Each navigation with a date selects it; null follows today. */
+/**
+ * Holds the selected date, which follows today while it is null. Each navigation with a date calls
+ * jumpToDate, which also increments jumpCount.
+ */
 function useSelectedDate(params) {
     const today = useToday();
-    const [selectedDate, setSelectedDate] = useState(null);
-    const [appliedParams, setAppliedParams] = useState(null);
+    const [selectedDate, selectDate] = useState(params?.date ?? null);
+    const [appliedParams, setAppliedParams] = useState(params);
+    const [jumpCount, setJumpCount] = useState(0);
+
+    function jumpToDate(date) {
+        selectDate(date);
+        setJumpCount(jumpCount + 1);
+    }
+
     if (params?.date && params !== appliedParams) {
         setAppliedParams(params);
-        setSelectedDate(params.date);
+        jumpToDate(params.date);
     }
-    return [selectedDate ?? today, setSelectedDate];
+    return { date: selectedDate ?? today, jumpCount, jumpToDate, selectDate };
 }
 
 /** Route params: {date?}, the day to show. */
 export default function CalendarScreen({ route }) {
     const { t } = useTranslation();
     const { employee, teams, isManager } = useProfile();
-    const [date, setDate] = useSelectedDate(route.params);
+    const { date, jumpCount, jumpToDate, selectDate } = useSelectedDate(route.params);
     const [view, setView] = useState('week');
     const [selectedTeamId, setSelectedTeamId] = useState(employee.teamId);
     const [selectedEntry, setSelectedEntry] = useState(null);
@@ -40,7 +50,7 @@ export default function CalendarScreen({ route }) {
     const todayAction = {
         icon: 'calendar-today',
         label: t('calendar.goToToday'),
-        onPress: () => setDate(null),
+        onPress: () => jumpToDate(null),
     };
     const addAction = {
         icon: 'plus',
@@ -54,6 +64,8 @@ export default function CalendarScreen({ route }) {
             isScrollable={false}
         >
             <CalendarBody
+                // A jump starts at the top of the list.
+                key={jumpCount}
                 controls={
                     <CalendarControls
                         view={view}
@@ -68,7 +80,7 @@ export default function CalendarScreen({ route }) {
                 emptyMessage={t(
                     isManager ? 'calendar.emptyWeek.manager' : 'calendar.emptyWeek.employee',
                 )}
-                onDateChange={setDate}
+                onDateChange={selectDate}
                 onSelectEntry={setSelectedEntry}
             />
             {selectedEntry && (
