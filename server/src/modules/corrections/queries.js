@@ -10,30 +10,38 @@ const nearbyEventsOfPendingRequest = sql`(
         and at < (request.date + 3)::timestamp at time zone 'UTC'
 )`;
 
-/** Selects the fields of correctionSchema, with `nearbyEvents` in place of isOutdated. */
+const requestApproverId = sql`(
+    select approver_id from employee_approvers where employee_id = request.employee_id
+)`;
+
+function selectFullName(employeeIdExpression) {
+    return sql`(select full_name from employees where id = ${employeeIdExpression})`;
+}
+
+/**
+ * Selects the fields of correctionSchema, with `nearbyEvents` in place of isOutdated. Subqueries run
+ * only for the returned rows, whereas joins let the planner scan all employees.
+ */
 function selectCorrections(db) {
     return db
         .selectFrom('correctionRequests as request')
-        .innerJoin('employees as employee', 'employee.id', 'request.employeeId')
-        .innerJoin('employeeApprovers as link', 'link.employeeId', 'request.employeeId')
-        .leftJoin('employees as approver', 'approver.id', 'link.approverId')
-        .leftJoin('employees as decider', 'decider.id', 'request.decidedBy')
         .selectAll('request')
         .select([
-            'employee.fullName as employeeName',
-            'link.approverId',
-            'approver.fullName as approverName',
-            'decider.fullName as decidedByName',
+            selectFullName(sql`request.employee_id`).as('employeeName'),
+            requestApproverId.as('approverId'),
+            selectFullName(requestApproverId).as('approverName'),
+            selectFullName(sql`request.decided_by`).as('decidedByName'),
             nearbyEventsOfPendingRequest.as('nearbyEvents'),
         ]);
 }
 
 // approver_id is computed and has no index, so employee_managers narrows the candidates first.
 function buildAwaitingDecisionFilter(approverId) {
-    return sql`request.status = 'pending' and request.employee_id in (
-        select employee_id from employee_managers join employee_approvers using (employee_id)
-        where manager_id = ${approverId} and approver_id = ${approverId}
-    )`;
+    return sql`request.status = 'pending'
+        and request.employee_id = any(array(
+            select employee_id from employee_managers where manager_id = ${approverId}
+        ))
+        and ${requestApproverId} = ${approverId}`;
 }
 
 export function findCorrection(db, id) {
