@@ -40,20 +40,6 @@ function listRecords(cellRows, header) {
     return records;
 }
 
-// An unquoted separator inside a value moves every later value of its row to the wrong column.
-function checkCellCounts(records, header, errors) {
-    const columnCount = header.fields.length;
-    const hasExtraCells = ({ cells }) => cells.length > columnCount;
-    const hasTrailingSeparators = records.every(
-        record => hasExtraCells(record) && record.cells.slice(columnCount).every(isBlankCell),
-    );
-    if (!hasTrailingSeparators) {
-        const message =
-            'It has more values than the header. Quote values that contain the separator.';
-        records.filter(hasExtraCells).forEach(record => errors.add(record, null, message));
-    }
-}
-
 function listDateTexts(records, header) {
     return header.fields.flatMap(({ column }, index) =>
         column?.type === 'date' ? records.map(({ cells }) => getCellText(cells[index])) : [],
@@ -62,8 +48,19 @@ function listDateTexts(records, header) {
 
 function parseRecord({ rowNumber, cells }, { header, dateOrder, errors }) {
     const row = { rowNumber };
+    // An unquoted separator inside a value moves every later value to the wrong column.
+    if (cells.length > header.fields.length) {
+        errors.add(
+            row,
+            null,
+            'It has more values than the header. Remove the extra separator, or quote the value that contains it.',
+        );
+        return row;
+    }
     header.fields.forEach(({ column }, index) => {
-        if (!column) {
+        // A row that ends early lacks the remaining columns, so it cannot clear their stored values.
+        const isAbsent = index >= cells.length;
+        if (!column || (isAbsent && !column.required)) {
             return;
         }
         try {
@@ -100,7 +97,6 @@ export async function readTable(filePath, { columns, encoding = 'utf-8', dateOrd
 
     const records = listRecords(cellRows, header);
     const errors = createErrorCollector(getHeadersByKey(header, columns));
-    checkCellCounts(records, header, errors);
     const parseOptions = {
         header,
         errors,

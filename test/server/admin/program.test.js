@@ -1,4 +1,6 @@
 import assert from 'node:assert/strict';
+import { once } from 'node:events';
+import { createServer } from 'node:net';
 import { dirname } from 'node:path';
 import { test } from 'node:test';
 import { runAdminCommand, spawnAdminCommand, writeTemporaryFile } from '../../support/admin.js';
@@ -110,4 +112,22 @@ test('mail test delivers without the job worker', async () => {
     await runAdminCommand(server, ['mail', 'test', 'operator@example.com']);
 
     assert.equal(server.environment.mails.at(-1).to, 'operator@example.com');
+});
+
+test("mail test prints the SMTP server's refusal", async t => {
+    const smtpServer = createServer(socket => socket.end('554 No service\r\n'));
+    await once(smtpServer.listen(0, '127.0.0.1'), 'listening');
+    t.after(() => smtpServer.close());
+    const config = {
+        ...server.context.config,
+        smtpUrl: `smtp://127.0.0.1:${smtpServer.address().port}`,
+    };
+
+    const result = await runAdminCommand({ context: { config } }, [
+        'mail',
+        'test',
+        'operator@example.com',
+    ]);
+
+    assertRefusal(result, /554 No service.*Check SMTP_URL/);
 });

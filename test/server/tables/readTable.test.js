@@ -50,7 +50,6 @@ const EQUIVALENT_FILES = {
         line.replaceAll(',', ';').replace('.', ','),
     ),
     tabs: CLEAN_LINES.map(line => line.replaceAll(',', '\t')),
-    'a separator after each data row': [HEADER, ...CLEAN_LINES.slice(1).map(line => `${line},`)],
     'a title row': ['Staff; all sites; March', '', ...CLEAN_LINES],
     'empty rows': [HEADER, '', CLEAN_LINES[1], '   ', CLEAN_LINES[2], ',,'],
     'headers in another case': ['FULL_NAME ,hours,start-date', ...CLEAN_LINES.slice(1)],
@@ -130,6 +129,10 @@ test('an unknown encoding is refused by name', async () => {
 
 test('a blank cell is null and an absent column is undefined', async () => {
     assert.deepEqual(await readRows(['Full name,Hours', 'Bo,']), [{ name: 'Bo', hours: null }]);
+});
+
+test('a row that ends early has no value for the remaining columns', async () => {
+    assert.deepEqual(await readRows([HEADER, 'Bo']), [{ name: 'Bo' }]);
 });
 
 test('a file over the size limit is refused', async () => {
