@@ -10,6 +10,8 @@ function describeRoute(input) {
         response: { default: errorSchema, ...input.schema?.response },
         security: access === 'public' ? [] : [{ bearerToken: [] }],
         'x-access': access,
+        // The access test reads its list of routes from this document.
+        hide: false,
     };
     return jsonSchemaTransform({ ...input, schema });
 }
