@@ -24,19 +24,20 @@ function getSkippedDates({ startDate, endDate }, workWeek, holidays) {
 
 /**
  * Applies the server's rules to the values of the request form. Returns {charges, errorMessage?},
- * and {days, skippedHolidays, dayOffCount} once the dates are valid and their holidays have loaded.
+ * with {days, skippedHolidays, dayOffCount} once the dates are valid and their holidays have loaded,
+ * and with {hasLoadFailed} until then.
  */
 export function useLeaveEvaluation(values, { leaveType, balances }) {
     const { workWeek } = useProfile().company;
     const { data: period, error } = leavePeriodSchema.safeParse(values, { error: describeIssue });
-    const { data: calendar } = useCachedQuery(
+    const { data: calendar, error: calendarError } = useCachedQuery(
         leaveApi.endpoints.getLeaveCalendar,
         period && getCalendarRange(period),
         { skip: !period },
     );
     if (!period || !calendar) {
         const errorMessage = values.startDate ? error?.issues[0].message : undefined;
-        return { charges: [], errorMessage };
+        return { charges: [], errorMessage, hasLoadFailed: Boolean(calendarError) };
     }
 
     const { days, charges, refusal } = evaluateLeaveRequest(period, {

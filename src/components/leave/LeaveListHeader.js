@@ -1,4 +1,3 @@
-import { LEAVE_STATUSES } from '@noonbell/domain/leave.js';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { usePendingCounts } from '../../hooks/usePendingCounts.js';
@@ -9,7 +8,9 @@ import SectionHeader from '../ui/SectionHeader.js';
 import BalancesCard from './BalancesCard.js';
 import NoApproverBanner from './NoApproverBanner.js';
 
-/** The balances and the status filter above the person's requests. filter is 'all' or a status. */
+const FILTERS = ['all', 'pending', 'approved'];
+
+/** The balances and the status filter above the person's requests. */
 export default function LeaveListHeader({ summary, filter, onFilterChange }) {
     const { t } = useTranslation();
     const navigation = useNavigation();
@@ -17,9 +18,11 @@ export default function LeaveListHeader({ summary, filter, onFilterChange }) {
     const { leaveTypes, balances, requestCounts, approverName } = summary;
     const totalCount = Object.values(requestCounts).reduce((sum, count) => sum + count);
     const counts = { ...requestCounts, all: totalCount };
-    const options = ['all', ...LEAVE_STATUSES]
-        .filter(value => counts[value] > 0 || value === filter)
-        .map(value => ({ value, label: t(`leave.filter.${value}`), count: counts[value] }));
+    const options = FILTERS.map(value => ({
+        value,
+        label: t(`leave.filter.${value}`),
+        count: counts[value],
+    }));
 
     return (
         <>

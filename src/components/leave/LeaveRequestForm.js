@@ -1,7 +1,9 @@
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { useLeaveEvaluation } from '../../hooks/useLeaveEvaluation.js';
 import { useLeaveRequestForm } from '../../hooks/useLeaveRequestForm.js';
+import { spacing } from '../../theme/tokens.js';
 import DiscardGuard from '../common/DiscardGuard.js';
 import FormError from '../common/FormError.js';
 import FormTextField from '../common/FormTextField.js';
@@ -50,7 +52,7 @@ export default function LeaveRequestForm({ leaveTypes, balances }) {
         </>
     );
     return (
-        <ScreenLayout title={t('leave.newRequest')} footer={footer}>
+        <ScreenLayout title={t('leave.newRequest')} footer={footer} contentStyle={styles.content}>
             <ChipGroup
                 label={t('leave.form.type')}
                 options={leaveTypes.map(type => ({ value: type.id, label: type.name }))}
@@ -71,3 +73,7 @@ export default function LeaveRequestForm({ leaveTypes, balances }) {
         </ScreenLayout>
     );
 }
+
+const styles = StyleSheet.create({
+    content: { gap: spacing.sm, paddingTop: spacing.sm },
+});

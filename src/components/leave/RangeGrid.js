@@ -67,5 +67,5 @@ export default function RangeGrid({
 }
 
 const styles = StyleSheet.create({
-    caption: { paddingHorizontal: spacing.sm, paddingVertical: spacing.xs },
+    caption: { paddingHorizontal: spacing.sm, paddingBottom: spacing.xs },
 });

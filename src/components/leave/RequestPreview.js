@@ -16,7 +16,7 @@ const ERROR_APPEARANCE = { icon: 'alert-circle-outline', tone: 'danger' };
 export default function RequestPreview({ leaveType, balances, hasDates, evaluation }) {
     const { t } = useTranslation();
     const currentYear = getYear(useToday());
-    const { days, charges, errorMessage } = evaluation;
+    const { days, charges, errorMessage, hasLoadFailed } = evaluation;
     const { icon, tone } = errorMessage ? ERROR_APPEARANCE : APPEARANCE_BY_KIND[leaveType.kind];
     const currentBalance = findLeaveBalance(balances, leaveType.id, currentYear);
     const [firstCharge = { year: currentYear, days: 0, balance: currentBalance }, ...laterCharges] =
@@ -28,7 +28,10 @@ export default function RequestPreview({ leaveType, balances, hasDates, evaluati
         if (days !== undefined) {
             return t('leave.workingDays', { count: days });
         }
-        return t(hasDates && !errorMessage ? 'leave.form.counting' : 'leave.form.chooseDates');
+        if (!hasDates || errorMessage) {
+            return t('leave.form.chooseDates');
+        }
+        return t(hasLoadFailed ? 'leave.form.countFailed' : 'leave.form.counting');
     }
 
     function describeCharge({ year, balance, days: chargedDays }) {

@@ -32,8 +32,6 @@ export default {
         all: 'All',
         pending: 'Pending',
         approved: 'Approved',
-        rejected: 'Rejected',
-        cancelled: 'Cancelled',
         empty: 'No requests with this status',
     },
     balance: {
@@ -68,6 +66,7 @@ export default {
         attachmentUnreadable: 'Could not read that file. Try again or choose another.',
         chooseDates: 'Choose your dates',
         counting: 'Counting working days…',
+        countFailed: 'Could not count the days yet',
         remains: '{{remainingDays, number}} of {{totalDays, number}} days remaining',
         willRemain: '{{remainingDays, number}} of {{totalDays, number}} days will remain',
         willRemain_inYear:

@@ -33,8 +33,6 @@ export default {
         all: 'Todas',
         pending: 'Pendientes',
         approved: 'Aprobadas',
-        rejected: 'Rechazadas',
-        cancelled: 'Canceladas',
         empty: 'No hay solicitudes con este estado',
     },
     balance: {
@@ -69,6 +67,7 @@ export default {
         attachmentUnreadable: 'No se pudo leer el archivo. Reinténtalo o elige otro.',
         chooseDates: 'Elige las fechas',
         counting: 'Contando los días…',
+        countFailed: 'Aún no se han podido contar los días',
         remains: 'Te quedan {{remainingDays, number}} de {{totalDays, number}} días',
         willRemain: 'Te quedarán {{remainingDays, number}} de {{totalDays, number}} días',
         willRemain_inYear:
