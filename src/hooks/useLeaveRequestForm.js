@@ -20,24 +20,25 @@ const EMPTY_VALUES = {
     attachment: null,
 };
 
+const attachmentSchema = z
+    .looseObject({})
+    .refine(
+        file => (file.size ?? 0) <= MAX_FILE_BYTES,
+        defineRule({
+            code: 'file_too_large',
+            values: { maxMegabytes: MAX_FILE_BYTES / 1024 ** 2 },
+        }),
+    );
+
 function createFormSchema(leaveTypes) {
-    const path = ['attachment'];
     const requiresAttachment = id =>
         leaveTypes.some(type => type.id === id && type.requiresAttachment);
     return newLeaveRequestSchema
-        .safeExtend({ attachment: z.looseObject({}).nullable() })
+        .safeExtend({ attachment: attachmentSchema.nullable() })
         .refine(
             ({ attachment, leaveTypeId }) =>
                 attachment !== null || !requiresAttachment(leaveTypeId),
-            defineRule({ code: 'leave_attachment_required', path }),
-        )
-        .refine(
-            ({ attachment }) => (attachment?.size ?? 0) <= MAX_FILE_BYTES,
-            defineRule({
-                code: 'file_too_large',
-                path,
-                values: { maxMegabytes: MAX_FILE_BYTES / 1024 ** 2 },
-            }),
+            defineRule({ code: 'leave_attachment_required', path: ['attachment'] }),
         );
 }
 
