@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSchemaForm } from '../../hooks/useSchemaForm.js';
 import { spacing } from '../../theme/tokens.js';
+import DiscardGuard from '../common/DiscardGuard.js';
 import FormError from '../common/FormError.js';
 import FormTextField from '../common/FormTextField.js';
 import Button from '../ui/Button.js';
@@ -23,7 +24,7 @@ export default function DecisionControls({ onDecide }) {
         onSubmit: ({ status, reason }) =>
             onDecide({ status, reason: status === 'rejected' ? reason : '' }),
     });
-    const { isSubmitting, isSubmitSuccessful } = form.formState;
+    const { isDirty, isSubmitting, isSubmitSuccessful } = form.formState;
 
     function getButtonProps(status) {
         return {
@@ -60,6 +61,7 @@ export default function DecisionControls({ onDecide }) {
                     {...getButtonProps('approved')}
                 />
             </SplitRow>
+            {isDirty && <DiscardGuard form={form} />}
         </View>
     );
 }

@@ -2,8 +2,6 @@ import { StyleSheet, View } from 'react-native';
 import { useTheme } from 'react-native-paper';
 import AppText from '../ui/AppText.js';
 
-const MARKER_SIZE = 18;
-
 /** A count of absent people: filled for 'approved', and a dashed outline for 'pending'. */
 export default function AbsenceMarker({ status, count }) {
     const { leave, warning } = useTheme().tones;
@@ -26,8 +24,8 @@ export default function AbsenceMarker({ status, count }) {
 
 const styles = StyleSheet.create({
     marker: {
-        minWidth: MARKER_SIZE,
-        height: MARKER_SIZE,
+        minWidth: 16,
+        height: 18,
         alignItems: 'center',
         paddingHorizontal: 2,
         borderWidth: 1,

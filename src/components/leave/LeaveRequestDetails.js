@@ -31,7 +31,7 @@ export default function LeaveRequestDetails({ request }) {
                     subtitle={request.fullName}
                     trailing={<RequestStatusPill status={request.status} />}
                 />
-                <View style={styles.period}>
+                <View accessible tabIndex={0} style={styles.period}>
                     <AppText variant="headline">{formatDates(request)}</AppText>
                     <AppText color="textSecondary">
                         {durationLabels.filter(Boolean).join(' · ')}

@@ -95,6 +95,7 @@ export default {
     },
     team: {
         title: 'Team absences',
+        open: 'Team absences',
         label: 'Team',
         whoIsAway: 'Who is away',
         wholeMonth: 'Whole month',

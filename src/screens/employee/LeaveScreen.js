@@ -32,7 +32,7 @@ export default function LeaveScreen({ navigation }) {
     const actions = [
         {
             icon: 'calendar-account-outline',
-            label: t('leave.team.title'),
+            label: t('leave.team.open'),
             onPress: () => navigation.navigate('TeamAbsences'),
         },
         {
