@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useHistoryFormat } from '../../hooks/useHistoryFormat.js';
@@ -10,7 +11,7 @@ import StatTile from '../ui/StatTile.js';
 import StatusPill from '../ui/StatusPill.js';
 import { getDayPillProps } from './dayStatus.js';
 
-export default function DaySummaryCard({ day, periods, corrections }) {
+function DaySummaryCard({ day, periods, corrections }) {
     const { t } = useTranslation();
     const { formatDaySpan, formatDuration } = useHistoryFormat();
     const pillProps = getDayPillProps(t, {
@@ -48,6 +49,8 @@ export default function DaySummaryCard({ day, periods, corrections }) {
         </Card>
     );
 }
+
+export default memo(DaySummaryCard);
 
 const styles = StyleSheet.create({
     header: {

@@ -1,4 +1,5 @@
 import { addDays, listDates } from '@noonbell/domain/dates.js';
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useTheme } from 'react-native-paper';
 import { useFormat } from '../../hooks/useFormat.js';
@@ -12,7 +13,7 @@ const MIN_BAR_HEIGHT = 5;
 const MIN_SCALE_MINUTES = 8 * 60;
 
 /** A bar per day. It is decorative: the list of days has the same figures as text. */
-export default function WeekBars({ weekStart, days }) {
+function WeekBars({ weekStart, days }) {
     const { colors, tones } = useTheme();
     const { formatDateLabel } = useFormat();
     const today = useToday();
@@ -58,6 +59,8 @@ export default function WeekBars({ weekStart, days }) {
         </View>
     );
 }
+
+export default memo(WeekBars);
 
 const styles = StyleSheet.create({
     chart: { flexDirection: 'row', gap: 10 },

@@ -20,22 +20,21 @@ const EMPTY_WEEK = {
 /** week is the data of useWorkWeek. Without it the card keeps its size and its arrows. */
 export default function WeekSummaryCard({ weekStart, week, onPrevious, onNext }) {
     const { t } = useTranslation();
-    const { formatDateRange, formatDuration } = useFormat();
+    const { formatDate, formatDateRange, formatDuration } = useFormat();
     const today = useToday();
     const { days, totals, contractMin } = week ?? EMPTY_WEEK;
     const formatTotal = minutes => (week ? formatDuration(minutes) : '–');
 
     const weekEnd = addDays(weekStart, 6);
-    const year = weekStart.slice(0, 4);
-    const dateRange = formatDateRange(weekStart, weekEnd);
-    // A range across New Year already names its years.
-    const needsYear = weekEnd.startsWith(year) && !today.startsWith(year);
+    const title = weekEnd.startsWith(today.slice(0, 4))
+        ? formatDateRange(weekStart, weekEnd)
+        : `${formatDate(weekStart, 'dayMonthShort')} – ${formatDate(weekEnd, 'dayMonthYearShort')}`;
 
     return (
         <Card>
             <View style={styles.stepper}>
                 <PeriodStepper
-                    title={needsYear ? `${dateRange} ${year}` : dateRange}
+                    title={title}
                     previousLabel={t('common.previousWeek')}
                     nextLabel={t('common.nextWeek')}
                     onPrevious={onPrevious}

@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useHistoryFormat } from '../../hooks/useHistoryFormat.js';
 import Card from '../ui/Card.js';
@@ -10,8 +11,8 @@ import SectionHeader from '../ui/SectionHeader.js';
 import StatusPill from '../ui/StatusPill.js';
 import { describeWorkedTime, getDayPillProps } from './dayStatus.js';
 
-/** The dates of week that have events or a correction. person is {employeeId?, fullName?}. */
-export default function WorkDayList({ week, person }) {
+/** The dates of week that have events or a correction. One's own week has no employeeId. */
+function WorkDayList({ week, employeeId, fullName }) {
     const { t } = useTranslation();
     const navigation = useNavigation();
     const { formatDate, formatDateLabel, formatDaySpan, formatDuration } = useHistoryFormat();
@@ -46,7 +47,7 @@ export default function WorkDayList({ week, person }) {
                 title={describeWorkedTime(t, day)}
                 subtitle={day && describeTimes(day)}
                 trailing={pillProps && <StatusPill {...pillProps} />}
-                onPress={() => navigation.navigate('WorkDay', { ...person, date })}
+                onPress={() => navigation.navigate('WorkDay', { date, employeeId, fullName })}
             />
         );
     }
@@ -57,9 +58,7 @@ export default function WorkDayList({ week, person }) {
                 <EmptyMessage
                     icon="clock-outline"
                     title={t('history.emptyWeek.title')}
-                    message={t(
-                        person.employeeId ? 'history.emptyWeek.other' : 'history.emptyWeek.own',
-                    )}
+                    message={t(employeeId ? 'history.emptyWeek.other' : 'history.emptyWeek.own')}
                 />
             </Card>
         );
@@ -71,3 +70,5 @@ export default function WorkDayList({ week, person }) {
         </>
     );
 }
+
+export default memo(WorkDayList);

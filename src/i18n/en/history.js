@@ -21,12 +21,10 @@ export default {
         other: 'Days appear here once this person clocks in.',
     },
     timeline: 'Timeline',
-    replacedEvents: 'Replaced entries',
     replaced: 'Replaced',
     quote: '“{{text}}”',
     correction: 'Correction',
     corrections: 'Corrections',
-    correctionRequest: 'Correction request',
     correctionPending: 'Correction pending',
     myCorrections: 'My corrections',
     noCorrections: {

@@ -63,7 +63,7 @@ export default function CorrectionDetailScreen({ navigation, route }) {
 
     return (
         <ScreenLayout
-            title={t('history.correctionRequest')}
+            title={t('history.correction')}
             footer={isEditable && <PendingCorrectionActions correction={query.data} />}
             onRefresh={query.refetch}
         >

@@ -55,7 +55,7 @@ export default function TimeHistoryScreen({ navigation, route }) {
             />
             <TimezoneNote />
             <QueryView query={query} skeletonRowCount={3}>
-                {week => <WorkDayList week={week} person={person} />}
+                {week => <WorkDayList week={week} {...person} />}
             </QueryView>
             {isOwn && (
                 <>

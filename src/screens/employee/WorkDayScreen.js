@@ -3,7 +3,7 @@ import QueryView from '../../components/common/QueryView.js';
 import ScreenLayout from '../../components/common/ScreenLayout.js';
 import TimezoneNote from '../../components/common/TimezoneNote.js';
 import CorrectionRow from '../../components/history/CorrectionRow.js';
-import DayEventList from '../../components/history/DayEventList.js';
+import DayEventRow from '../../components/history/DayEventRow.js';
 import DaySummaryCard from '../../components/history/DaySummaryCard.js';
 import Button from '../../components/ui/Button.js';
 import EmptyMessage from '../../components/ui/EmptyMessage.js';
@@ -21,6 +21,8 @@ export default function WorkDayScreen({ navigation, route }) {
     const isClockOutMissing = query.data?.day?.missingClockOut;
     const hasPendingCorrection = query.data?.corrections.some(({ status }) => status === 'pending');
 
+    const renderEvent = event => <DayEventRow key={event.id} date={date} event={event} />;
+
     function renderDay({ day, periods, events, supersededEvents, corrections }) {
         return (
             <>
@@ -30,28 +32,21 @@ export default function WorkDayScreen({ navigation, route }) {
                     <EmptyMessage icon="clock-outline" title={t('history.nothingRecorded')} />
                 )}
                 <TimezoneNote />
-                <DayEventList
-                    title={t('history.timeline')}
-                    date={date}
-                    events={events}
-                    corrections={corrections}
-                />
-                {corrections.length > 0 && (
+                {day && (
                     <>
-                        <SectionHeader title={t('history.corrections')} />
-                        <ListGroup>
-                            {corrections.map(correction => (
-                                <CorrectionRow key={correction.id} correction={correction} />
-                            ))}
-                        </ListGroup>
+                        <SectionHeader title={t('history.timeline')} />
+                        <ListGroup>{events.map(renderEvent)}</ListGroup>
                     </>
                 )}
-                <DayEventList
-                    title={t('history.replacedEvents')}
-                    date={date}
-                    events={supersededEvents}
-                    corrections={corrections}
-                />
+                {corrections.length > 0 && <SectionHeader title={t('history.corrections')} />}
+                {corrections.map(correction => (
+                    <ListGroup key={correction.id}>
+                        <CorrectionRow correction={correction} />
+                        {supersededEvents
+                            .filter(event => event.supersededByCorrectionId === correction.id)
+                            .map(renderEvent)}
+                    </ListGroup>
+                ))}
             </>
         );
     }

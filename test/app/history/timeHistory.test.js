@@ -43,7 +43,7 @@ test('there is no week before the start date', async () => {
 
     await pickValue('Go to a date', '2020-01-08');
 
-    expect(screen.getByText('6–12 January 2020')).toBeOnTheScreen();
+    expect(screen.getByText('6 Jan – 12 Jan 2020')).toBeOnTheScreen();
     expect(screen.getByRole('button', { name: 'Previous week' })).toBeDisabled();
 });
 
