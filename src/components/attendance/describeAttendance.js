@@ -2,6 +2,8 @@ import { getAbsencePart } from '@noonbell/domain/absences.js';
 import { findCurrentWorkDay } from '@noonbell/domain/attendance.js';
 import { toEpochMs, toZonedDate } from '@noonbell/domain/dates.js';
 
+const NO_BREAK_SPACE = '\u00a0';
+
 function describeWorkDay(workDay, { events }, { t, format, today }) {
     const time = format.formatTime(workDay.firstIn);
     const clockIn = t(workDay.date < today ? 'attendance.inYesterday' : 'attendance.in', { time });
@@ -17,6 +19,7 @@ function describeWorkDay(workDay, { events }, { t, format, today }) {
         !hasLocation && t('clock.location.none'),
     ]
         .filter(Boolean)
+        .map(part => part.replaceAll(' ', NO_BREAK_SPACE))
         .join(' · ');
 }
 

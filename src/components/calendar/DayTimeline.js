@@ -79,7 +79,7 @@ const styles = StyleSheet.create({
     card: { flexDirection: 'row', gap: spacing.sm, paddingHorizontal: spacing.md, paddingTop: 20 },
     hourLabels: { marginTop: -spacing.sm },
     scrollContent: { flexGrow: 1 },
-    grid: { flex: 1, overflow: 'hidden' },
+    grid: { flexGrow: 1, overflow: 'hidden' },
     hourLine: { borderTopWidth: StyleSheet.hairlineWidth },
     block: { position: 'absolute', padding: 1 },
     nowLine: { position: 'absolute', left: 0, right: 0, height: 2, pointerEvents: 'none' },

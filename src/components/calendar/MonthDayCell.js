@@ -4,9 +4,12 @@ import { StyleSheet } from 'react-native';
 import { useTheme } from 'react-native-paper';
 import { radii } from '../../theme/tokens.js';
 import AppText from '../ui/AppText.js';
+import Icon from '../ui/Icon.js';
 import Touchable from '../ui/Touchable.js';
 import EntryMarks from './EntryMarks.js';
 
+// A longer number needs the whole width of the cell.
+const MAX_COUNT_WITH_ICON = 99;
 const EMPTY_SUMMARY = { shiftCount: 0, absenceCount: 0, eventCount: 0, holidayName: null };
 
 function MonthDayCell({
@@ -34,6 +37,7 @@ function MonthDayCell({
     const restingBackground = shiftCount > 0 ? tones.schedule.tint : colors.surface;
     const backgroundColor = isSelected ? colors.action : restingBackground;
     const borderColor = isToday ? colors.link : backgroundColor;
+    const shiftColor = isSelected ? 'onAction' : 'schedule';
     return (
         <Touchable
             role="radio"
@@ -48,10 +52,13 @@ function MonthDayCell({
             {shiftCount > 0 && (
                 <AppText
                     variant="caption"
-                    color={isSelected ? 'onAction' : 'schedule'}
+                    color={shiftColor}
                     allowFontScaling={false}
                     style={styles.shifts}
                 >
+                    {isTeam && shiftCount <= MAX_COUNT_WITH_ICON && (
+                        <Icon name="account" size={12} color={shiftColor} />
+                    )}
                     {isTeam ? shiftCount : format.formatTime(firstShiftStart)}
                 </AppText>
             )}

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Keyboard } from 'react-native';
 import { showErrorToast, showToast } from '../../utils/toast.js';
 import DiscardGuard from '../common/DiscardGuard.js';
 import FormError from '../common/FormError.js';
@@ -44,11 +45,22 @@ export default function ScheduleFormLayout({
         }
     }
 
+    // Both actions can open a dialog, whose buttons the keyboard would cover.
+    function handleSubmit() {
+        Keyboard.dismiss();
+        form.submit();
+    }
+
+    function confirmDeletion() {
+        Keyboard.dismiss();
+        setDeletionStep('confirming');
+    }
+
     const deleteAction = {
         icon: 'trash-can-outline',
         color: 'danger',
         label: t('common.delete'),
-        onPress: () => setDeletionStep('confirming'),
+        onPress: confirmDeletion,
     };
     const footer = (
         <>
@@ -56,7 +68,7 @@ export default function ScheduleFormLayout({
             <Button
                 label={submitLabel}
                 isLoading={form.formState.isSubmitting}
-                onPress={form.submit}
+                onPress={handleSubmit}
             />
         </>
     );

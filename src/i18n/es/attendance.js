@@ -13,7 +13,7 @@ export default {
     inYesterday: 'Entrada ayer {{time}}',
     out: 'Salida {{time}}',
     lateBy: '{{duration}} de retraso',
-    shiftBegan: 'Turno desde las {{time}}',
+    shiftBegan: 'Turno de las {{time}}',
     noShift: 'Hoy no tiene turno',
     awayUntil: 'Hasta el {{date}}',
     away: { full: 'Hoy no está', morning: 'Esta mañana no está', afternoon: 'Esta tarde no está' },

@@ -1,12 +1,12 @@
 export default {
     nextShift: 'Próximo turno',
     noNextShift: 'Ningún turno previsto',
-    nextShiftHint: 'Abre el calendario',
+    nextShiftHint: 'Abre la agenda',
     shiftEnds: 'Fin de turno {{time}}',
     shiftStarts: 'Inicio de turno {{time}}',
-    viewLabel: 'Vista del calendario',
+    viewLabel: 'Vista de la agenda',
     view: { month: 'Mes', week: 'Semana', day: 'Día' },
-    scopeLabel: 'De quién es el calendario',
+    scopeLabel: 'De quién es la agenda',
     me: 'Yo',
     team: 'Equipo',
     you: 'Tú',
@@ -20,8 +20,8 @@ export default {
     hours: {
         sameDay: '{{startTime}}–{{endTime}}',
         overnight: '{{startTime}}–{{endTime}} del día siguiente',
-        from: 'Desde las {{startTime}}',
-        until: 'Hasta las {{endTime}}',
+        from: 'Desde {{startTime}}',
+        until: 'Hasta {{endTime}}',
     },
     allDay: 'Todo el día',
     absent: {
@@ -46,7 +46,7 @@ export default {
         manager: 'Toca + para añadir un turno o un evento, o para copiar la semana anterior.',
         employee: 'Aquí aparecen los turnos, las ausencias y los eventos del equipo.',
     },
-    add: 'Añadir al calendario',
+    add: 'Añadir a la agenda',
     addShift: 'Añadir turno',
     addShiftHint: 'Para una o varias personas y días',
     addEvent: 'Añadir evento',
@@ -86,7 +86,7 @@ export default {
     },
     deleteEvent: {
         title: '¿Eliminar este evento?',
-        message: 'Se quita del calendario y se avisa al equipo.',
+        message: 'Se quita de la agenda y se avisa al equipo.',
         success: 'Evento eliminado',
     },
     copy: {
@@ -116,7 +116,7 @@ export default {
         skipped_one: 'Se ha omitido {{count}} turno que se solapaba.',
         skipped_other: 'Se han omitido {{count, number}} turnos que se solapaban.',
         none: 'No hay cambios',
-        unchanged: 'Ya está en el calendario.',
+        unchanged: 'Ya está en la agenda.',
         emptyWeek: 'La semana anterior no tiene turnos que copiar.',
     },
     errors: {
