@@ -48,7 +48,7 @@ export default {
     change: {
         title: 'Change password',
         currentPassword: 'Current password',
-        note: 'You stay signed in on this phone. Your other devices are signed out.',
+        note: 'You will stay signed in on this phone. Your other devices will be signed out.',
         submit: 'Save password',
         done: 'Password changed',
     },

@@ -49,7 +49,7 @@ export default {
     change: {
         title: 'Cambiar contraseña',
         currentPassword: 'Contraseña actual',
-        note: 'Tu sesión sigue abierta en este teléfono y se cierra en tus otros dispositivos.',
+        note: 'Tu sesión seguirá abierta en este teléfono y se cerrará en tus otros dispositivos.',
         submit: 'Guardar contraseña',
         done: 'Contraseña cambiada',
     },
