@@ -66,7 +66,7 @@ test('a repeated message leaves no gap in the sequence', async () => {
 test("reusing the id of someone else's message does not reveal it", async () => {
     const { id } = await postAs(manager);
 
-    assert.equal((await requestSend(employee, 'Other', id)).body.code, 'id_in_use');
+    assert.equal((await requestSend(employee, 'Other', id)).body.code, 'id_conflict');
 });
 
 test('concurrent messages get consecutive sequences', async () => {

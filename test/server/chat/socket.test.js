@@ -197,18 +197,32 @@ test("a message that waits for its sender's leave to commit is refused", async (
     await refusal;
 });
 
-test('on another server, a member receives a message of 4,000 emoji and a leaver does not', async testContext => {
-    const otherContext = await createContext(server.context.config);
-    const otherApp = await buildApp(otherContext);
-    testContext.after(() => otherApp.close().then(() => closeContext(otherContext)));
-    const otherUrl = await otherApp.listen({ host: '127.0.0.1', port: 0 });
+/** Starts a second server on the same database for one test, and returns its URL. */
+async function startOtherServer(testContext) {
+    const context = await createContext(server.context.config);
+    const app = await buildApp(context);
+    testContext.after(() => app.close().then(() => closeContext(context)));
+    return app.listen({ host: '127.0.0.1', port: 0 });
+}
+
+test('a new member on another server receives a message of 4,000 emoji', async testContext => {
+    const socket = await connectSocket(await startOtherServer(testContext), people.outsider.token);
+
+    await addMember(people.outsider);
+    const message = await postAsManager('🔔'.repeat(4000));
+
+    assert.deepEqual(await socket.waitForEvent('message:new'), message);
+});
+
+test('someone who left receives nothing more on another server', async testContext => {
+    const otherUrl = await startOtherServer(testContext);
     const memberSocket = await connectSocket(otherUrl, people.colleague.token);
     const leaverSocket = await connectSocket(otherUrl, people.employee.token);
 
     await leaveGroup(server.context, people.employee, group.id);
-    const message = await postAsManager('🔔'.repeat(4000));
+    await postAsManager();
 
-    assert.deepEqual(await memberSocket.waitForEvent('message:new'), message);
+    await memberSocket.waitForEvent('message:new');
     // The acknowledgement follows everything that was written to the socket before it.
     await leaverSocket.emitWithAck('message:read', {});
     assert.deepEqual(leaverSocket.listEvents('message:new'), []);

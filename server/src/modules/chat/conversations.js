@@ -3,9 +3,9 @@ import { buildRecencyCursor } from '@noonbell/domain/schemas/recencyPaging.js';
 import { buildPage } from '../../database/paging.js';
 import { runInTransaction } from '../../database/transaction.js';
 import { ForbiddenError, NotFoundError, RequestError } from '../../errors.js';
-import { applyToRooms, emitDataChanged } from '../../realtime/emit.js';
+import { emitDataChanged } from '../../realtime/emit.js';
 import { getConversationRoom, getEmployeeRoom } from '../../realtime/rooms.js';
-import { emitToMembers } from './broadcast.js';
+import { emitGroupChanged, publishChatEvent } from './broadcast.js';
 import * as queries from './conversationQueries.js';
 
 export async function listConversations({ db }, actor, { cursor, limit }) {
@@ -35,11 +35,8 @@ async function assertActiveColleagues({ db }, actor, memberIds) {
 
 async function joinMembers(context, conversationId, employeeIds) {
     await queries.insertMembers(context.db, conversationId, employeeIds);
-    const rooms = employeeIds.map(getEmployeeRoom);
-    applyToRooms(context, rooms, sockets =>
-        sockets.socketsJoin(getConversationRoom(conversationId)),
-    );
-    emitDataChanged(context, rooms, ['Conversations']);
+    publishChatEvent(context, 'chat:membersJoined', { conversationId, employeeIds });
+    emitDataChanged(context, employeeIds.map(getEmployeeRoom), ['Conversations']);
 }
 
 /** Returns the id of the conversation that a create collided with, if the actor may have it. */
@@ -71,7 +68,7 @@ export function createConversation(rootContext, actor, { id, kind, name = null, 
         }
         const existingId = await findExistingConversationId(context, actor, conversation);
         if (!existingId) {
-            throw new RequestError(409, 'id_in_use', 'id belongs to another conversation');
+            throw new RequestError(409, 'id_conflict', 'id belongs to another conversation');
         }
         return getConversation(context, actor, existingId);
     });
@@ -94,14 +91,13 @@ function changeGroup(rootContext, { actor, conversationId }, operation) {
 export function renameGroup(rootContext, actor, { conversationId, name }) {
     return changeGroup(rootContext, { actor, conversationId }, async (context, group) => {
         await queries.updateGroupName(context.db, conversationId, name);
-        emitToMembers(context, group, 'data:changed', { tags: ['Conversations', 'Notifications'] });
+        emitGroupChanged(context, group, ['Conversations', 'Notifications']);
         return getConversation(context, actor, conversationId);
     });
 }
 
 function emitMembersChanged(context, group) {
-    const tags = [{ type: 'Conversations', id: group.id }];
-    emitToMembers(context, group, 'data:changed', { tags });
+    emitGroupChanged(context, group, [{ type: 'Conversations', id: group.id }]);
 }
 
 export function addGroupMembers(rootContext, actor, { conversationId, memberIds }) {
@@ -123,10 +119,8 @@ export function addGroupMembers(rootContext, actor, { conversationId, memberIds 
 export function leaveGroup(rootContext, actor, conversationId) {
     return changeGroup(rootContext, { actor, conversationId }, async (context, group) => {
         await queries.deleteMember(context.db, conversationId, actor.id);
+        publishChatEvent(context, 'chat:memberLeft', { conversationId, employeeId: actor.id });
         const ownRooms = [getEmployeeRoom(actor.id)];
-        applyToRooms(context, ownRooms, sockets =>
-            sockets.socketsLeave(getConversationRoom(conversationId)),
-        );
         emitDataChanged(context, ownRooms, ['Conversations', 'Messages', 'Notifications']);
         emitMembersChanged(context, group);
     });

@@ -1,10 +1,8 @@
-import { getMessagePreview } from '@noonbell/domain/chat.js';
 import { buildPage } from '../../database/paging.js';
 import { NotFoundError, RequestError } from '../../errors.js';
 import { emitEvent } from '../../realtime/emit.js';
 import { getEmployeeRoom } from '../../realtime/rooms.js';
-import { buildNotificationEvent } from '../notifications/notify.js';
-import { emitToMembers } from './broadcast.js';
+import { publishChatEvent } from './broadcast.js';
 import * as queries from './messageQueries.js';
 
 async function assertMember({ db }, actor, conversationId) {
@@ -24,30 +22,11 @@ export async function listMessages(context, actor, { conversationId, cursor, lim
     return { items: items.reverse(), nextCursor };
 }
 
-function announceMessage(context, message, { groupName, formerMemberIds }) {
-    const { id, conversationId, sequence, senderId, senderName, body, createdAt } = message;
-    const audience = { id: conversationId, formerMemberIds };
-    const notification = buildNotificationEvent({
-        id,
-        kind: 'message_received',
-        params: { actorName: senderName, groupName, preview: getMessagePreview(body), sequence },
-        targetId: conversationId,
-        createdAt,
-    });
-    emitToMembers(context, audience, 'message:new', message);
-    emitToMembers(
-        context,
-        { ...audience, skippedIds: [senderId] },
-        'notification:new',
-        notification,
-    );
-}
-
 async function getRepeatedMessage(context, actor, fields) {
     await assertMember(context, actor, fields.conversationId);
     const message = await queries.findOwnMessage(context.db, fields);
     if (!message) {
-        throw new RequestError(409, 'id_in_use', 'id belongs to another message');
+        throw new RequestError(409, 'id_conflict', 'id belongs to another message');
     }
     return message;
 }
@@ -62,9 +41,9 @@ export async function sendMessage(context, actor, { id, conversationId, body }) 
     if (!appended) {
         return getRepeatedMessage(context, actor, fields);
     }
-    const { sequence, createdAt } = appended;
+    const { sequence, createdAt, groupName, formerMemberIds } = appended;
     const message = { ...fields, sequence, senderName: actor.fullName, createdAt };
-    announceMessage(context, message, appended);
+    publishChatEvent(context, 'chat:messageStored', { message, groupName, formerMemberIds });
     return message;
 }
 

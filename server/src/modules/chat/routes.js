@@ -8,6 +8,7 @@ import {
     createUnreadPageSchema,
     recencyQuerySchema,
 } from '@noonbell/domain/schemas/recencyPaging.js';
+import { subscribeToChatEvents } from './broadcast.js';
 import * as conversations from './conversations.js';
 import * as messages from './messages.js';
 import { consumeRateLimit } from './rateLimit.js';
@@ -151,4 +152,5 @@ function registerMessageRoutes(app, context) {
 export default async function registerChatRoutes(app, { context }) {
     registerConversationRoutes(app, context);
     registerMessageRoutes(app, context);
+    subscribeToChatEvents(context);
 }
