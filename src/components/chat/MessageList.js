@@ -21,19 +21,21 @@ const SCROLLED_BACK_DISTANCE = 400;
 
 const getMessageKey = message => message.id;
 
-function OlderMessagesStatus({ hasFailed, onRetry }) {
+/** Keeps its height when empty, so the messages under it do not move. */
+function OlderMessagesStatus({ history: { hasOlder, hasOlderFailed, loadOlder } }) {
     const { t } = useTranslation();
     const { colors } = useTheme();
     return (
         <View style={styles.olderStatus}>
-            {hasFailed ? (
+            {hasOlderFailed && (
                 <Button
                     variant="text"
                     icon="refresh"
                     label={t('chat.loadOlder')}
-                    onPress={onRetry}
+                    onPress={loadOlder}
                 />
-            ) : (
+            )}
+            {hasOlder && !hasOlderFailed && (
                 <ActivityIndicator aria-label={t('common.loading')} color={colors.link} />
             )}
         </View>
@@ -53,9 +55,12 @@ export default function MessageList({
     const formatters = useFormat();
     const listRef = useRef(null);
     const [isScrolledBack, setIsScrolledBack] = useState(false);
+    // A row's separators depend on the message before it. The oldest loaded message is withheld
+    // until that one is known, so no row changes height when an older page arrives.
+    const withheldMessage = history.hasOlder ? history.messages[0] : undefined;
     const messages = useMemo(
-        () => [...history.messages, ...unsentMessages],
-        [history.messages, unsentMessages],
+        () => [...history.messages.slice(withheldMessage ? 1 : 0), ...unsentMessages],
+        [history.messages, withheldMessage, unsentMessages],
     );
 
     const lastUnsentId = unsentMessages.at(-1)?.id;
@@ -74,7 +79,7 @@ export default function MessageList({
         return (
             <MessageRow
                 message={message}
-                previousMessage={messages[index - 1]}
+                previousMessage={messages[index - 1] ?? withheldMessage}
                 isFirstUnread={message.sequence === firstUnreadSequence}
                 isGroup={isGroup}
                 readerCount={message.senderId === employee.id ? countReaders(message, members) : 0}
@@ -90,14 +95,7 @@ export default function MessageList({
                 data={messages}
                 renderItem={renderMessage}
                 keyExtractor={getMessageKey}
-                ListHeaderComponent={
-                    history.hasOlder ? (
-                        <OlderMessagesStatus
-                            hasFailed={history.hasOlderFailed}
-                            onRetry={history.loadOlder}
-                        />
-                    ) : null
-                }
+                ListHeaderComponent={<OlderMessagesStatus history={history} />}
                 ListFooterComponent={TimezoneNote}
                 ListFooterComponentStyle={styles.footer}
                 maintainVisibleContentPosition={CHAT_SCROLLING}
