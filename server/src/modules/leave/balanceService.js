@@ -1,21 +1,13 @@
 import { LEAVE_STATUSES } from '@noonbell/domain/leave.js';
-import { buildLeaveBalances } from '@noonbell/domain/leaveBalances.js';
 import { findApprover } from '../people/queries.js';
 import { listAbsences, listHolidays } from './absences.js';
 import * as queries from './balanceQueries.js';
 import { countRequestsAwaitingDecision } from './requestQueries.js';
 
-/** Returns the employee's `balances`, and the pending and approved `requests` that they include. */
-export async function readLeaveUsage(db, employeeId) {
-    const allowances = await queries.listAllowances(db, employeeId);
-    const requests = await queries.listChargedRequests(db, employeeId);
-    return { requests, balances: buildLeaveBalances({ allowances, requests }) };
-}
-
 export async function getLeaveSummary({ db }, actor) {
-    const [leaveTypes, { balances }, counts, approver, awaitingDecisionCount] = await Promise.all([
+    const [leaveTypes, balances, counts, approver, awaitingDecisionCount] = await Promise.all([
         queries.listActiveLeaveTypes(db, actor.companyId),
-        readLeaveUsage(db, actor.id),
+        queries.listEmployeeBalances(db, actor.id),
         queries.countRequestsByStatus(db, actor.id),
         findApprover(db, actor.id),
         actor.role === 'manager' ? countRequestsAwaitingDecision(db, actor.id) : 0,

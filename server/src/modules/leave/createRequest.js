@@ -2,10 +2,7 @@ import { evaluateLeaveRequest } from '@noonbell/domain/leaveEvaluation.js';
 import { runInTransaction } from '../../database/transaction.js';
 import { NotFoundError, RequestError } from '../../errors.js';
 import { SUPPORTED_CONTENT_TYPES, removeFile, storeFile } from '../../files/storage.js';
-import { getCompany } from '../people/queries.js';
-import { listHolidays } from './absences.js';
-import { listActiveLeaveTypes, listShiftDates } from './balanceQueries.js';
-import { readLeaveUsage } from './balanceService.js';
+import { readEvaluationInputs } from './balanceQueries.js';
 import { lockEmployeeLeave } from './locks.js';
 import { publishLeaveChange } from './publishChange.js';
 import { findRequest, insertRequest } from './requestQueries.js';
@@ -14,33 +11,26 @@ function createIdConflictError() {
     return new RequestError(409, 'leave_id_conflict', 'The id belongs to a different request');
 }
 
-function isSameRequest(storedRequest, values) {
-    return Object.entries(values).every(([field, value]) => storedRequest[field] === value);
+/** Returns the stored request of expectedValues.id, or throws unless it has all of those values. */
+async function getRepeatedRequest(db, expectedValues) {
+    const request = await findRequest(db, expectedValues.id);
+    if (Object.entries(expectedValues).some(([field, value]) => request[field] !== value)) {
+        throw createIdConflictError();
+    }
+    return request;
 }
 
-async function getActiveLeaveType(db, actor, leaveTypeId) {
-    const leaveTypes = await listActiveLeaveTypes(db, actor.companyId);
-    const leaveType = leaveTypes.find(({ id }) => id === leaveTypeId);
+/** Returns {countedDates, days} of request, or throws the rule that it breaks. */
+function validateRequest(request, evaluationInputs) {
+    const { leaveType } = evaluationInputs;
     if (!leaveType) {
         throw new NotFoundError('Leave type');
     }
-    return leaveType;
-}
-
-/** Returns {countedDates, days} of period, or throws the rule that it breaks. */
-async function validatePeriod(db, actor, period, leaveType) {
-    // actor.workWeek was read before the lock, so it can predate a recount.
-    const { workWeek } = await getCompany(db, actor.companyId);
-    const holidays = await listHolidays(db, actor.companyId, period);
-    const { requests, balances } = await readLeaveUsage(db, actor.id);
-    const { countedDates, days, refusal } = evaluateLeaveRequest(period, {
-        leaveType,
-        workWeek,
-        holidays: holidays.map(holiday => holiday.date),
-        shiftDates: await listShiftDates(db, actor, period),
-        absences: requests,
-        balances,
-    });
+    if (leaveType.requiresAttachment && !request.attachment) {
+        const message = 'The leave type requires an attachment';
+        throw new RequestError(400, 'leave_attachment_required', message);
+    }
+    const { countedDates, days, refusal } = evaluateLeaveRequest(request, evaluationInputs);
     if (refusal) {
         throw new RequestError(409, refusal.code, refusal.message, refusal.details);
     }
@@ -53,21 +43,12 @@ export function createLeaveRequest(rootContext, actor, { attachment, ...input })
         const { db } = context;
         const values = { ...input, employeeId: actor.id };
         await lockEmployeeLeave(db, actor);
-        const storedRequest = await findRequest(db, input.id);
-        if (storedRequest) {
-            const attachmentName = attachment?.name ?? null;
-            if (!isSameRequest(storedRequest, { ...values, attachmentName })) {
-                throw createIdConflictError();
-            }
-            return storedRequest;
+        const { isIdInUse, ...evaluationInputs } = await readEvaluationInputs(db, actor, input);
+        if (isIdInUse) {
+            return getRepeatedRequest(db, { ...values, attachmentName: attachment?.name ?? null });
         }
 
-        const leaveType = await getActiveLeaveType(db, actor, input.leaveTypeId);
-        if (leaveType.requiresAttachment && !attachment) {
-            const message = 'The leave type requires an attachment';
-            throw new RequestError(400, 'leave_attachment_required', message);
-        }
-        const counts = await validatePeriod(db, actor, input, leaveType);
+        const counts = validateRequest({ ...input, attachment }, evaluationInputs);
         const createdAt = context.clock.now();
         const request = await insertRequest(db, { ...values, ...counts, attachment, createdAt });
         if (!request) {

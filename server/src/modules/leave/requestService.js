@@ -3,7 +3,7 @@ import { canCancelLeave, getYear } from '@noonbell/domain/leave.js';
 import { hasAllowance } from '@noonbell/domain/leaveBalances.js';
 import { runInTransaction } from '../../database/transaction.js';
 import { ForbiddenError, NotFoundError, RequestError } from '../../errors.js';
-import { readLeaveUsage } from './balanceService.js';
+import { listEmployeeBalances } from './balanceQueries.js';
 import { lockEmployeeLeave } from './locks.js';
 import { buildLeavePage } from './paging.js';
 import { publishLeaveChange } from './publishChange.js';
@@ -37,7 +37,7 @@ async function listRequestBalances(db, request) {
     if (!request.countsAgainstAllowance) {
         return [];
     }
-    const { balances } = await readLeaveUsage(db, request.employeeId);
+    const balances = await listEmployeeBalances(db, request.employeeId);
     return balances
         .filter(balance => balance.leaveTypeId === request.leaveTypeId && hasAllowance(balance))
         .filter(
