@@ -14,8 +14,17 @@ import spanishText from '../../../src/i18n/es/auth.js';
 import { createCompany, createEmployee, updateEmployee } from '../../support/fixtures.js';
 import { setUpTestServer } from '../../support/server.js';
 import { extractCode, listMails, requestCode } from '../../support/signIn.js';
+import { waitUntil } from '../../support/waitUntil.js';
 
 const server = setUpTestServer({ variables: { LOG_LEVEL: 'silent' } });
+
+async function areJobsUnlocked() {
+    const { rows } =
+        await sql`select id from graphile_worker.jobs where locked_at is not null`.execute(
+            server.db,
+        );
+    return rows.length === 0;
+}
 
 /** Runs operation while the configured SMTP server refuses every connection with a 421. */
 async function runDuringSmtpOutage(operation) {
@@ -27,6 +36,8 @@ async function runDuringSmtpOutage(operation) {
     try {
         await operation();
         await server.runJobs();
+        // The worker does not wait for its update of a failed job, and a locked job is not rescheduled.
+        await waitUntil(areJobsUnlocked);
     } finally {
         config.smtpUrl = smtpUrl;
         refusingServer.close();
