@@ -54,12 +54,12 @@ export function useCorrectionForm(params) {
     const draftQuery = useCorrectionDraft(form, params);
 
     const initialReason = draftQuery.data?.pendingCorrection?.reason ?? defaultReason;
-    const { getFieldState, resetField } = form;
+    const { getFieldState, getValues, resetField } = form;
     useEffect(() => {
-        if (!getFieldState('reason').isDirty) {
+        if (!getFieldState('reason').isDirty && getValues('reason') !== initialReason) {
             resetField('reason', { defaultValue: initialReason });
         }
-    }, [initialReason, getFieldState, resetField]);
+    }, [initialReason, getFieldState, getValues, resetField]);
 
     async function sendCorrection({ date, reason }) {
         const { recordedEvents, proposedEvents, violation } = draftQuery.data;

@@ -71,6 +71,18 @@ test('a new request for the same day replaces the pending one', async () => {
     );
 });
 
+test('the database refuses a second pending request for a day', async () => {
+    await requestCorrection(employee, DATE, 'in 09:00, out 16:00');
+
+    const update = server.db
+        .updateTable('correctionRequests')
+        .set({ status: 'pending' })
+        .where('id', '=', correction.id)
+        .execute();
+
+    await assert.rejects(update, { constraint: 'correction_requests_pending_key' });
+});
+
 test('a refused replacement leaves the pending request', async () => {
     await requestCorrection(employee, DATE, 'out 16:00');
 
