@@ -1,11 +1,13 @@
 import { z } from 'zod';
 import { CLOCK_EVENT_TYPES } from '../clock.js';
-import { absencePeriodSchema, intervalSchema } from './calendar.js';
+import { absencePeriodSchema } from './calendar.js';
+
+const epochMsSchema = z.number().describe('Epoch milliseconds, which keep a long list small.');
 
 const attendanceEventSchema = z.object({
     type: z.enum(CLOCK_EVENT_TYPES),
-    at: z.string(),
-    hasLocation: z.boolean(),
+    at: epochMsSchema,
+    hasLocation: z.boolean().optional().describe('Present on `in` events.'),
 });
 
 export const attendanceSchema = z.object({
@@ -18,7 +20,9 @@ export const attendanceSchema = z.object({
             events: z
                 .array(attendanceEventSchema)
                 .describe("The clock events of today, and of yesterday's unfinished work."),
-            shifts: z.array(intervalSchema).describe('The shifts that overlap today.'),
+            shifts: z
+                .array(z.object({ start: epochMsSchema, end: epochMsSchema }))
+                .describe('The shifts that overlap today.'),
             absences: z
                 .array(absencePeriodSchema)
                 .describe('Approved leave that covers yesterday or today.'),

@@ -51,7 +51,7 @@ export const membersQuerySchema = createRangeQuerySchema(MAX_DETAIL_DAYS, {
     absenceStatus: absenceStatusSchema.optional().describe('Keeps members with such an absence.'),
 });
 
-export const intervalSchema = z.object({ start: z.string(), end: z.string() });
+const intervalSchema = z.object({ start: z.string(), end: z.string() });
 
 export const absencePeriodSchema = z.object({
     startDate: z.string(),

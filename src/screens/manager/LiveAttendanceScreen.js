@@ -30,11 +30,9 @@ function listVisibleRows(rows, { filter, search }) {
     ];
 }
 
-const renderRow = row => <AttendanceRow row={row} />;
-
 export default function LiveAttendanceScreen() {
     const { t } = useTranslation();
-    const { formatTimestamp } = useFormat();
+    const format = useFormat();
     const { query, rows, frozenAtMs } = useAttendance();
     const [filter, setFilter] = useState('all');
     const [isSearching, setIsSearching] = useState(false);
@@ -57,7 +55,8 @@ export default function LiveAttendanceScreen() {
         <ScreenLayout
             title={t('attendance.title')}
             subtitle={
-                frozenAtMs && t('attendance.updatedAt', { time: formatTimestamp(frozenAtMs) })
+                frozenAtMs &&
+                t('attendance.updatedAt', { time: format.formatTimestamp(frozenAtMs) })
             }
             actions={hasPeople ? [searchAction] : []}
             isScrollable={false}
@@ -74,7 +73,7 @@ export default function LiveAttendanceScreen() {
             <CardList
                 query={query}
                 items={listVisibleRows(rows, { filter, search })}
-                renderItem={renderRow}
+                renderItem={row => <AttendanceRow row={row} t={t} format={format} />}
                 header={
                     hasPeople && (
                         <AttendanceSummary rows={rows} filter={filter} onFilterChange={setFilter} />

@@ -6,7 +6,7 @@ import {
     evaluateAttendance,
     findCurrentWorkDay,
 } from '@noonbell/domain/attendance.js';
-import { toEpochMs } from '@noonbell/domain/dates.js';
+import { DAY_MS, toEpochMs } from '@noonbell/domain/dates.js';
 import { attendanceSchema } from '@noonbell/domain/schemas/attendance.js';
 import { insertAbsence, insertShift } from '../../support/calendarFixtures.js';
 import {
@@ -185,4 +185,26 @@ test('after midnight, the minutes of an overnight day equal those of the history
         `GET /work-days?${historyQuery}`,
     );
     assert.deepEqual([workDay.workedMin, history.days[0].workedMin], [510, 510]);
+});
+
+test('a second request shows a clock-in that followed the first', async () => {
+    await getAttendance();
+
+    await postClockIn();
+
+    assert.deepEqual((await getEmployeeItem()).events, [
+        { type: 'in', at: toEpochMs(getTodayAt('10:00')), hasLocation: false },
+    ]);
+});
+
+test('a request on the next day does not reuse the events of the day before', async () => {
+    await insertClockEvents(server.context, people.employee, [
+        ['in', getTodayAt('08:00')],
+        ['out', getTodayAt('09:00')],
+    ]);
+    await getAttendance();
+
+    server.clock.advance(DAY_MS);
+
+    assert.deepEqual((await getEmployeeItem()).events, []);
 });

@@ -1,80 +1,81 @@
+// These queries return parts of attendanceSchema as JSON text, which saves building, validating and
+// serialising an object per event. `days` is {yesterday, today}.
 import { sql } from 'kysely';
 
 // A subquery hides the value from the planner, which then reuses one plan instead of planning each call.
-const wrapInstant = instant => sql`(select ${instant}::timestamptz)`;
-const wrapDate = date => sql`(select ${date}::date)`;
+const wrapValue = (value, type) => sql`(select ${value}::${sql.raw(type)})`;
+const wrapInstant = instant => wrapValue(instant, 'timestamptz');
+const selectEpochMs = column => sql`(date_part('epoch', ${sql.ref(column)}) * 1000)::bigint`;
 
-function buildShiftsQuery({ yesterday, today }) {
-    return sql`
-        select min(start_at) as first_start,
-            string_agg('{"start":' || to_json(start_at) || ',"end":' || to_json(end_at) || '}', ',') as json
-        from (
-            select start_at, end_at from shifts
-            where employee_id = employee.id and end_at > ${wrapInstant(today.start)}
-                and start_at >= ${wrapInstant(yesterday.start)} and start_at < ${wrapInstant(today.end)}
-            order by start_at
-        ) shift
-    `;
-}
-
-// Yesterday's events are needed only when its last period, or the shift of that period, crosses
-// midnight. The upper bound makes the planner estimate a short range.
-function buildEventsQuery({ yesterday, today }) {
-    const rangeStart = sql`coalesce((
-        select case when type <> 'out' or at > shifts.first_start then ${wrapInstant(yesterday.start)} end
-        from clock_events
-        where employee_id = employee.id and superseded_by_correction_id is null
-            and at >= ${wrapInstant(yesterday.start)} and at <= ${wrapInstant(today.start)}
-        order by at desc, sequence desc
-        limit 1
-    ), ${wrapInstant(today.start)})`;
-    return sql`
-        select string_agg(
-            '{"type":"' || type || '","at":' || to_json(at) || ',"hasLocation":' || (lat is not null) || '}', ','
-        )
-        from (
-            select type, at, lat from clock_events
-            where employee_id = employee.id and superseded_by_correction_id is null
-                and at >= ${rangeStart} and at < ${wrapInstant('infinity')}
-            order by at, sequence
-        ) event
-    `;
-}
-
-function buildAbsencesQuery({ yesterday, today }) {
-    return sql`
-        select json_agg(json_build_object(
-            'startDate', start_date, 'endDate', end_date, 'startHalf', start_half, 'endHalf', end_half
-        ))
-        from leave_requests
-        where employee_id = employee.id and status = 'approved'
-            and end_date >= ${wrapDate(yesterday.date)} and start_date <= ${wrapDate(today.date)}
-    `;
-}
-
-/**
- * Returns the `people` of attendanceSchema as JSON text, by name. The text is concatenated in one
- * statement, which saves building, parsing and serialising an object per event.
- */
-export async function readAttendanceJson(db, { managerId, ...days }) {
+/** Returns {id, revision, nightShiftStart, fieldsJson} by name. fieldsJson has all but `events`. */
+export async function listManagedPeople(db, managerId, { yesterday, today }) {
     const { rows } = await sql`
-        select concat('[', string_agg(concat(
-            '{"id":"', employee.id, '","fullName":', to_json(full_name),
-            ',"revision":', coalesce(revision, 0),
-            ',"events":[', (${buildEventsQuery(days)}),
-            '],"shifts":[', shifts.json,
-            '],"absences":', coalesce((${buildAbsencesQuery(days)}), '[]'), '}'
-        ), ','), ']') as people
+        select employee.id, revision, shifts.night_shift_start, concat(
+            '"id":"', employee.id, '","fullName":', to_json(full_name), ',"revision":', revision,
+            ',"shifts":[', shifts.json, '],"absences":', coalesce(absences.json, '[]')
+        ) as fields_json
         from (
-            select id, full_name, revision
+            select id, full_name, coalesce(revision, 0) as revision
             from employees
             left join clock_timelines on employee_id = id
             where active and id in (
-                select employee_id from employee_managers where manager_id = (select ${managerId}::uuid)
+                select employee_id from employee_managers
+                where manager_id = ${wrapValue(managerId, 'uuid')}
             )
-            order by full_name, id
         ) employee
-        cross join lateral (${buildShiftsQuery(days)}) shifts
+        cross join lateral (
+            select (min(start_at) filter (where start_at < ${today.start}))::text as night_shift_start,
+                string_agg(concat(
+                    '{"start":', ${selectEpochMs('start_at')}, ',"end":', ${selectEpochMs('end_at')}, '}'
+                ), ',') as json
+            from (
+                select start_at, end_at from shifts
+                where employee_id = employee.id and end_at > ${wrapInstant(today.start)}
+                    and start_at >= ${wrapInstant(yesterday.start)} and start_at < ${wrapInstant(today.end)}
+                order by start_at
+            ) shift
+        ) shifts
+        cross join lateral (
+            select json_agg(json_build_object(
+                'startDate', start_date, 'endDate', end_date, 'startHalf', start_half, 'endHalf', end_half
+            )) as json
+            from leave_requests
+            where employee_id = employee.id and status = 'approved'
+                and end_date >= ${wrapValue(yesterday.date, 'date')}
+                and start_date <= ${wrapValue(today.date, 'date')}
+        ) absences
+        order by full_name, employee.id
     `.execute(db);
-    return rows[0].people;
+    return rows;
+}
+
+/**
+ * Returns {eventsJson} for each of people, in order. Yesterday's events are included only when its
+ * last period, or the shift of that period, crosses midnight.
+ */
+export async function listRecentEvents(db, people, { yesterday, today }) {
+    const ids = people.map(person => person.id);
+    const nightShiftStarts = people.map(person => person.nightShiftStart);
+    const isOnTimeline = sql`employee_id = person.id and superseded_by_correction_id is null`;
+    const { rows } = await sql`
+        select array_to_string(array(
+            select concat(
+                '{"type":"', type, '","at":', ${selectEpochMs('at')},
+                case type when 'in' then ',"hasLocation":' || (lat is not null) end, '}'
+            )
+            from clock_events
+            where ${isOnTimeline} and at >= coalesce((
+                select case when type <> 'out' or at > night_shift_start then ${yesterday.start}::timestamptz end
+                from clock_events
+                where ${isOnTimeline} and at between ${yesterday.start} and ${today.start}
+                order by at desc, sequence desc
+                limit 1
+            ), ${today.start}) and at >= ${yesterday.start}
+            order by at, sequence
+        ), ',') as events_json
+        from unnest(${ids}::uuid[], ${nightShiftStarts}::timestamptz[])
+            with ordinality person (id, night_shift_start)
+        order by ordinality
+    `.execute(db);
+    return rows;
 }
