@@ -10,8 +10,8 @@ const LISTENING_PATTERN = /listening at (http:\/\/[\d.:]+)/;
  * Starts the production entry as a child process. Returns {url, pid, logLines, stop};
  * stop(signal) resolves with the exit code.
  */
-export async function startServerProcess(variables) {
-    const child = spawn(process.execPath, [SERVER_ENTRY], {
+export async function startServerProcess(variables, entryPath = SERVER_ENTRY) {
+    const child = spawn(process.execPath, [entryPath], {
         env: { ...process.env, ...variables, LOG_LEVEL: 'info' },
         stdio: ['ignore', 'pipe', 'inherit'],
     });
