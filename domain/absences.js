@@ -2,7 +2,7 @@
 import { getInstantRange, toInstant } from './dates.js';
 
 /** The wall-clock time at which a morning ends and an afternoon begins. */
-export const HALF_DAY_BOUNDARY_TIME = '13:00';
+const HALF_DAY_BOUNDARY_TIME = '13:00';
 
 /** Returns the half-open range of ISO instants [start, end) that absence covers in timezone. */
 export function getAbsenceInterval({ startDate, endDate, startHalf, endHalf }, timezone) {

@@ -1,3 +1,4 @@
+import { capitalizeText } from '@noonbell/domain/format.js';
 import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -15,12 +16,13 @@ import OverlapBanner from './OverlapBanner.js';
 function LeaveApprovalCard({ request }) {
     const { t } = useTranslation();
     const navigation = useNavigation();
-    const { formatPeriod } = useLeaveFormat();
+    const { formatHalfDays, formatRequestSummary } = useLeaveFormat();
+    const subtitleLines = [formatRequestSummary(request), capitalizeText(formatHalfDays(request))];
     return (
         <Card>
             <ApprovalCardHeader
                 fullName={request.fullName}
-                subtitle={`${formatPeriod(request)} · ${t('leave.days', { count: request.days })}`}
+                subtitle={subtitleLines.filter(Boolean).join('\n')}
                 label={request.leaveTypeName}
                 tone="leave"
                 onPress={() => navigation.navigate('LeaveRequestDetail', { id: request.id })}

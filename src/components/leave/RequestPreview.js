@@ -39,7 +39,7 @@ export default function RequestPreview({ leaveType, balances, hasDates, evaluati
             return t('leave.balance.missing');
         }
         return t(chargedDays > 0 ? 'leave.form.willRemain' : 'leave.form.remains', {
-            context: year === currentYear ? undefined : 'inYear',
+            context: year === currentYear && laterCharges.length === 0 ? undefined : 'inYear',
             remainingDays: balance.remainingDays - chargedDays,
             totalDays: balance.totalDays,
             year,
