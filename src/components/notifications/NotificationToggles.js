@@ -1,6 +1,6 @@
 import { NOTIFICATION_CATEGORIES } from '@noonbell/domain/notifications.js';
 import { useTranslation } from 'react-i18next';
-import { Switch } from 'react-native-paper';
+import { Switch, useTheme } from 'react-native-paper';
 import { useCachedQuery } from '../../hooks/useCachedQuery.js';
 import { notificationsApi } from '../../store/notifications/notifications.api.js';
 import { spacing } from '../../theme/tokens.js';
@@ -12,6 +12,7 @@ import { CATEGORY_APPEARANCE } from './notificationAppearance.js';
 
 function CategoryToggle({ category, isEnabled }) {
     const { t } = useTranslation();
+    const { colors } = useTheme();
     const [setCategoryEnabled] = notificationsApi.useSetCategoryEnabledMutation();
     const label = t(`notifications.categories.${category}.title`);
     const handleChange = value =>
@@ -25,6 +26,8 @@ function CategoryToggle({ category, isEnabled }) {
                 <Switch
                     aria-label={label}
                     hitSlop={spacing.md}
+                    color={colors.onAction}
+                    trackColor={{ true: colors.action, false: colors.inputBorder }}
                     value={isEnabled}
                     onValueChange={handleChange}
                 />

@@ -42,8 +42,11 @@ function appendToLatestPage(message) {
         tags: [{ type: 'Messages', id }],
     };
     return patchOrInvalidate(query, page => {
-        const messages = mergeMessages(page.messages, [message]).slice(-MESSAGE_PAGE_SIZE);
-        page.messages = messages;
+        // An own message arrives twice: as the broadcast and as the acknowledgement.
+        if (!page.messages.some(loaded => loaded.id === message.id)) {
+            page.messages = mergeMessages(page.messages, [message]).slice(-MESSAGE_PAGE_SIZE);
+        }
+        const { messages } = page;
         const firstSequence = Math.max(1, messages.at(-1).sequence - MESSAGE_PAGE_SIZE + 1);
         return messages.every(({ sequence }, index) => sequence === firstSequence + index);
     });

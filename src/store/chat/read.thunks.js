@@ -1,4 +1,5 @@
 import { selectEmployeeId } from '../session/session.slice.js';
+import { selectConversationSummary } from './chat.api.js';
 import { readQueued, readSettled, selectPendingReads } from './chat.slice.js';
 import { sendChatEvent } from './chatRequest.js';
 import { applyReadPosition } from './chatUpdates.js';
@@ -32,6 +33,10 @@ export const sendPendingReads =
     };
 
 export const markConversationRead = position => (dispatch, getState) => {
+    const summary = selectConversationSummary(getState(), position.conversationId);
+    if (summary && summary.lastReadSequence >= position.sequence) {
+        return;
+    }
     dispatch(readQueued(position));
     dispatch(applyReadPosition({ ...position, employeeId: selectEmployeeId(getState()) }));
     dispatch(sendPendingReads());

@@ -1,0 +1,63 @@
+import { StyleSheet, View } from 'react-native';
+import { spacing } from '../../theme/tokens.js';
+import AppText from '../ui/AppText.js';
+import Touchable from '../ui/Touchable.js';
+
+/** A row of the inbox or the chat list: a title with its time, then `children` as text with a badge. */
+export default function ActivityRow({
+    leading,
+    title,
+    time,
+    isUnread,
+    badge,
+    isSingleLine = false,
+    children,
+    ...touchableProps
+}) {
+    return (
+        <Touchable style={styles.row} {...touchableProps}>
+            {leading}
+            <View style={styles.lines}>
+                <View style={[styles.line, styles.titleLine]}>
+                    <AppText
+                        variant="rowTitle"
+                        numberOfLines={isSingleLine ? 1 : 2}
+                        style={styles.fill}
+                    >
+                        {title}
+                    </AppText>
+                    <AppText
+                        variant={isUnread ? 'captionStrong' : 'caption'}
+                        color={isUnread ? 'brand' : 'textSecondary'}
+                    >
+                        {time}
+                    </AppText>
+                </View>
+                <View style={styles.line}>
+                    <AppText
+                        color={isUnread ? 'text' : 'textSecondary'}
+                        numberOfLines={isSingleLine ? 1 : 3}
+                        style={styles.fill}
+                    >
+                        {children}
+                    </AppText>
+                    {badge}
+                </View>
+            </View>
+        </Touchable>
+    );
+}
+
+const styles = StyleSheet.create({
+    row: {
+        flexDirection: 'row',
+        alignItems: 'flex-start',
+        gap: spacing.md,
+        paddingHorizontal: 14,
+        paddingVertical: spacing.md,
+    },
+    lines: { flex: 1, alignSelf: 'center', gap: 2 },
+    line: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+    titleLine: { alignItems: 'baseline' },
+    fill: { flex: 1 },
+});
