@@ -2,24 +2,14 @@ import { randomUUID } from 'node:crypto';
 import { MINUTE_MS, addDays, toInstant } from '@noonbell/domain/dates.js';
 import { createConversation } from '../../../server/src/modules/chat/conversations.js';
 import { markConversationRead, sendMessage } from '../../../server/src/modules/chat/messages.js';
+import { ROSTER } from '../roster.js';
 
 // A message is [sender, time, body]. time is a number of minutes ago, or [days ago, HH:mm].
 // unreadCounts gives the people who have not read the last messages.
 const CONVERSATIONS = [
     {
         name: 'Front desk',
-        memberKeys: [
-            'nora',
-            'amara',
-            'jonas',
-            'mei',
-            'omar',
-            'ines',
-            'tomas',
-            'rafa',
-            'lena',
-            'sam',
-        ],
+        memberKeys: ROSTER.filter(person => person.teamName === 'Front desk').map(({ key }) => key),
         unreadCounts: { nora: 2, amara: 2, jonas: 2, ines: 6, sam: 6, lena: 6 },
         messages: [
             [
@@ -40,22 +30,7 @@ const CONVERSATIONS = [
     },
     {
         name: 'Miramar everyone',
-        memberKeys: [
-            'elena',
-            'nora',
-            'amara',
-            'jonas',
-            'mei',
-            'omar',
-            'ines',
-            'tomas',
-            'rafa',
-            'lena',
-            'sam',
-            'pau',
-            'ioana',
-            'yusuf',
-        ],
+        memberKeys: ROSTER.map(({ key }) => key),
         unreadCounts: { yusuf: 3, ines: 1 },
         messages: [
             [
