@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { CLOCK_EVENT_TYPES } from '../clock.js';
 import { createTextSchema, dateSchema, idSchema, instantSchema, pageSizeSchema } from './common.js';
 
-export const MAX_CORRECTION_EVENTS = 200;
+const MAX_CORRECTION_EVENTS = 200;
 const MAX_REASON_LENGTH = 500;
 
 const eventTypeSchema = z.enum(CLOCK_EVENT_TYPES);
