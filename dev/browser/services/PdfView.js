@@ -2,16 +2,17 @@ import { GlobalWorkerOptions, getDocument } from 'pdfjs-dist';
 import PdfWorker from 'pdfjs-dist/build/pdf.worker.min.mjs?worker&inline';
 import { useEffect, useEffectEvent, useRef } from 'react';
 
-const RENDER_SCALE = 2;
+const PAGE_MARGIN_PX = 12;
 
-async function drawPages(uri) {
+async function drawPages(uri, widthPx) {
     GlobalWorkerOptions.workerPort ??= new PdfWorker();
     const data = await (await fetch(uri)).arrayBuffer();
     const pdf = await getDocument({ data, isEvalSupported: false }).promise;
     const canvases = [];
     for (let pageNumber = 1; pageNumber <= pdf.numPages; pageNumber += 1) {
         const page = await pdf.getPage(pageNumber);
-        const viewport = page.getViewport({ scale: RENDER_SCALE });
+        const scale = widthPx / page.getViewport({ scale: 1 }).width;
+        const viewport = page.getViewport({ scale });
         const canvas = document.createElement('canvas');
         Object.assign(canvas, { width: viewport.width, height: viewport.height });
         Object.assign(canvas.style, styles.page);
@@ -30,7 +31,8 @@ export default function PdfView({ uri, onPageChange, onError }) {
     });
 
     useEffect(() => {
-        drawPages(uri).then(
+        const pageWidth = containerRef.current.clientWidth - 2 * PAGE_MARGIN_PX;
+        drawPages(uri, pageWidth * devicePixelRatio).then(
             canvases => showPages(canvases),
             error => handleError(error),
         );
@@ -45,6 +47,11 @@ export default function PdfView({ uri, onPageChange, onError }) {
 }
 
 const styles = {
-    container: { flex: 1, overflowY: 'auto', padding: '12px 12px 0' },
-    page: { display: 'block', width: '100%', marginBottom: '12px', borderRadius: '4px' },
+    container: { flex: 1, overflowY: 'auto', padding: PAGE_MARGIN_PX, paddingBottom: 0 },
+    page: {
+        display: 'block',
+        width: '100%',
+        marginBottom: `${PAGE_MARGIN_PX}px`,
+        borderRadius: '4px',
+    },
 };

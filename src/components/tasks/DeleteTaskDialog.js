@@ -1,21 +1,21 @@
+import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { useDeleteTaskMutation } from '../../store/tasks/tasks.api.js';
 import { showErrorToast, showToast } from '../../utils/toast.js';
 import ConfirmDialog from '../ui/ConfirmDialog.js';
 
-export default function DeleteTaskDialog({ taskId, onDeleted, onClose }) {
+export default function DeleteTaskDialog({ taskId, onClose }) {
     const { t } = useTranslation();
-    const [deleteTask, { isLoading }] = useDeleteTaskMutation();
+    const navigation = useNavigation();
+    const [deleteTask] = useDeleteTaskMutation();
 
-    async function handleConfirm() {
-        const { error } = await deleteTask(taskId);
+    function handleConfirm() {
+        // The screen closes first, so that it does not refetch the task and report it as missing.
         onClose();
-        if (error) {
-            showErrorToast(error);
-        } else {
-            showToast({ title: t('tasks.deleteTask.done') });
-            onDeleted();
-        }
+        navigation.goBack();
+        deleteTask(taskId)
+            .unwrap()
+            .then(() => showToast({ title: t('tasks.deleteTask.done') }), showErrorToast);
     }
 
     return (
@@ -23,7 +23,6 @@ export default function DeleteTaskDialog({ taskId, onDeleted, onClose }) {
             title={t('tasks.deleteTask.question')}
             message={t('tasks.deleteTask.warning')}
             confirmLabel={t('common.delete')}
-            isLoading={isLoading}
             onConfirm={handleConfirm}
             onCancel={onClose}
         />

@@ -1,27 +1,22 @@
 import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useCachedPages } from '../../hooks/useCachedQuery.js';
 import { useProjectTeamName } from '../../hooks/useProjectTeamName.js';
 import { tasksApi } from '../../store/tasks/tasks.api.js';
 import CardList from '../common/CardList.js';
 import Card from '../ui/Card.js';
-import ChipGroup from '../ui/ChipGroup.js';
 import EmptyMessage from '../ui/EmptyMessage.js';
 import NoProjectsMessage from './NoProjectsMessage.js';
 import ProgressRow from './ProgressRow.js';
 import ProjectTile from './ProjectTile.js';
 
-const FILTERS = ['active', 'archived'];
-
-export default function ProjectList({ header }) {
+/** filter is 'active' or 'archived'. */
+export default function ProjectList({ filter, header }) {
     const { t } = useTranslation();
     const navigation = useNavigation();
     const getTeamName = useProjectTeamName();
-    const [filter, setFilter] = useState('active');
     const archived = filter === 'archived';
     const query = useCachedPages(tasksApi.endpoints.listProjects, { archived });
-    const options = FILTERS.map(value => ({ value, label: t(`tasks.filters.${value}.label`) }));
 
     function renderProject(project) {
         return (
@@ -41,17 +36,7 @@ export default function ProjectList({ header }) {
             isSeparated
             query={query}
             renderItem={renderProject}
-            header={
-                <>
-                    {header}
-                    <ChipGroup
-                        label={t('tasks.status')}
-                        options={options}
-                        value={filter}
-                        onChange={setFilter}
-                    />
-                </>
-            }
+            header={header}
             empty={
                 archived ? (
                     <EmptyMessage

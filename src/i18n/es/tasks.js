@@ -63,7 +63,7 @@ export default {
     noTasksWithStatus: 'No hay tareas con este estado',
     percent: '{{percent}}\u00a0%',
     doneCount: 'Hechas: {{doneCount, number}} de {{totalCount, number}}',
-    inProgressCount: 'En curso: {{taskCount, number}}',
+    inProgressCount: '{{taskCount, number}}\u00a0en\u00a0curso',
     byPerson: 'Por persona',
     progressByPerson: 'Avance por persona',
     projectOptions: 'Opciones del proyecto',

@@ -64,7 +64,7 @@ export default function TaskDetailScreen({ navigation, route }) {
             {isDeleting && (
                 <DeleteTaskDialog
                     taskId={taskId}
-                    onDeleted={navigation.goBack}
+
                     onClose={() => setIsDeleting(false)}
                 />
             )}
