@@ -1,7 +1,7 @@
 import { applyTimeline, evaluateAttendance } from '@noonbell/domain/attendance.js';
 import { SECOND_MS, toEpochMs, toZonedDate } from '@noonbell/domain/dates.js';
 import { getDay } from '@noonbell/domain/schedule.js';
-import { weakMapMemoize } from '@reduxjs/toolkit';
+import { lruMemoize, weakMapMemoize } from '@reduxjs/toolkit';
 import { useEffect, useMemo } from 'react';
 import { useSelector } from 'react-redux';
 import { useServices } from '../services/ServicesContext.js';
@@ -14,6 +14,8 @@ import { useProfile } from './useProfile.js';
 
 // Shifts start on whole minutes, so every late deadline coincides with a tick.
 const TICK_MS = 30 * SECOND_MS;
+// Events keep Home's reply current, so the screen reuses one that is under 60 seconds old.
+const QUERY_OPTIONS = { refetchOnMountOrArgChange: 60 };
 
 function getLastUpdateMs(reply, timelines) {
     const eventTimes = Object.values(timelines).map(({ events }) => events.at(-1)?.at ?? 0);
@@ -30,6 +32,9 @@ function createRowBuilder(nowMs, timezone) {
     });
 }
 
+// Shared by Home and the screen, which evaluate the same people at the same tick.
+const getRowBuilder = lruMemoize(createRowBuilder);
+
 /**
  * Returns {query, rows, frozenAtMs}. A row is a person with the result of evaluateAttendance. While
  * the server is unreachable, rows are evaluated at frozenAtMs, the time of the last update, so that
@@ -38,7 +43,7 @@ function createRowBuilder(nowMs, timezone) {
 export function useAttendance() {
     const { timezone } = useProfile().company;
     const { realtime } = useServices();
-    const query = useCachedQuery(attendanceApi.endpoints.getAttendance);
+    const query = useCachedQuery(attendanceApi.endpoints.getAttendance, undefined, QUERY_OPTIONS);
     const timelines = useSelector(selectLiveTimelines);
     const isOnline = useSelector(selectIsOnline);
     const tickMs = useTimeDerivedValue(nowMs => nowMs - (nowMs % TICK_MS), SECOND_MS);
@@ -54,11 +59,7 @@ export function useAttendance() {
     }, [isOutdated, isOnline, tickMs, realtime, refetch]);
 
     const frozenAtMs = data && error ? getLastUpdateMs(data, timelines) : null;
-    const evaluatedAtMs = frozenAtMs ?? tickMs;
-    const buildRow = useMemo(
-        () => createRowBuilder(evaluatedAtMs, timezone),
-        [evaluatedAtMs, timezone],
-    );
+    const buildRow = getRowBuilder(frozenAtMs ?? tickMs, timezone);
     const rows = useMemo(
         () => data?.people.map(person => buildRow(person, timelines[person.id])) ?? [],
         [data, timelines, buildRow],

@@ -37,11 +37,11 @@ export function useCalendarText() {
 
     /** The dates of an absence, with its half days. */
     function formatAbsencePeriod({ startDate, endDate, startHalf, endHalf }) {
-        const keyPrefix = startDate === endDate ? 'calendar.halfOfDay' : 'calendar.halfOfPeriod';
+        const halfKey = startDate === endDate ? 'halfOfDay' : 'halfOfPeriod';
         return [
             format.formatDateRange(startDate, endDate),
-            startHalf && t(`${keyPrefix}.start`),
-            endHalf && t(`${keyPrefix}.end`),
+            startHalf && t(`calendar.${halfKey}.start`),
+            endHalf && t(`calendar.${halfKey}.end`),
         ]
             .filter(Boolean)
             .join(' · ');

@@ -1,13 +1,10 @@
 import { getMonthRange } from '@noonbell/domain/dates.js';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 import { useCachedQuery } from '../../hooks/useCachedQuery.js';
 import { useFormat } from '../../hooks/useFormat.js';
 import { useToday } from '../../hooks/useNow.js';
 import { calendarApi } from '../../store/calendar/calendar.api.js';
-import { spacing } from '../../theme/tokens.js';
 import MonthGrid from '../common/MonthGrid.js';
-import AppText from '../ui/AppText.js';
 import EntryMarks from './EntryMarks.js';
 import MonthDayCell from './MonthDayCell.js';
 
@@ -36,6 +33,17 @@ export default function MonthOverview({ teamId, date, onDateChange }) {
         />
     );
 
+    const legend = [
+        {
+            label: t(teamId ? 'calendar.legend.shiftCount' : 'calendar.legend.shiftStart'),
+            color: 'schedule',
+        },
+        ...LEGEND_KINDS.map(kind => ({
+            marker: <EntryMarks kinds={[kind]} />,
+            label: t(`calendar.kind.${kind}`),
+        })),
+    ];
+
     return (
         <MonthGrid
             month={month}
@@ -43,32 +51,7 @@ export default function MonthOverview({ teamId, date, onDateChange }) {
                 onDateChange(today.startsWith(nextMonth) ? today : `${nextMonth}-01`)
             }
             renderDay={renderDay}
-        >
-            <View aria-hidden style={styles.legend}>
-                <AppText variant="captionStrong" color="schedule">
-                    {t(teamId ? 'calendar.legend.shiftCount' : 'calendar.legend.shiftStart')}
-                </AppText>
-                {LEGEND_KINDS.map(kind => (
-                    <View key={kind} style={styles.legendItem}>
-                        <EntryMarks kinds={[kind]} />
-                        <AppText variant="caption" color="textSecondary">
-                            {t(`calendar.kind.${kind}`)}
-                        </AppText>
-                    </View>
-                ))}
-            </View>
-        </MonthGrid>
+            legend={legend}
+        />
     );
 }
-
-const styles = StyleSheet.create({
-    legend: {
-        flexDirection: 'row',
-        flexWrap: 'wrap',
-        alignItems: 'center',
-        justifyContent: 'center',
-        columnGap: spacing.md,
-        paddingBottom: spacing.xs,
-    },
-    legendItem: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
-});

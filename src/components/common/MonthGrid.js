@@ -38,8 +38,26 @@ function WeekdayHeader({ current }) {
     );
 }
 
-/** A card with one month (YYYY-MM), Monday first. renderDay(date) draws a cell at full width. */
-export default function MonthGrid({ month, onMonthChange, renderDay, children }) {
+function Legend({ items }) {
+    return (
+        <View aria-hidden style={styles.legend}>
+            {items.map(({ marker, label, color = 'textSecondary' }) => (
+                <View key={label} style={styles.legendItem}>
+                    {marker}
+                    <AppText variant="caption" color={color}>
+                        {label}
+                    </AppText>
+                </View>
+            ))}
+        </View>
+    );
+}
+
+/**
+ * A card with one month (YYYY-MM), Monday first. renderDay(date) draws a cell at full width.
+ * `legend` is an optional list of {marker, label, color?}.
+ */
+export default function MonthGrid({ month, onMonthChange, renderDay, legend, children }) {
     const { t } = useTranslation();
     const { colors } = useTheme();
     const { formatDateLabel } = useFormat();
@@ -70,6 +88,7 @@ export default function MonthGrid({ month, onMonthChange, renderDay, children })
                     style={styles.calendar}
                 />
             </RenderDayContext>
+            {legend && <Legend items={legend} />}
             {children}
         </Card>
     );
@@ -80,4 +99,12 @@ const styles = StyleSheet.create({
     calendar: { paddingLeft: 0, paddingRight: 0 },
     weekdays: { flexDirection: 'row', paddingBottom: spacing.sm },
     weekday: { flex: 1 },
+    legend: {
+        flexDirection: 'row',
+        flexWrap: 'wrap',
+        justifyContent: 'center',
+        columnGap: spacing.md,
+        paddingVertical: spacing.xs,
+    },
+    legendItem: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
 });

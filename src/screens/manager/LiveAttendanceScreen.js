@@ -39,7 +39,7 @@ export default function LiveAttendanceScreen() {
     const [searchText, setSearchText] = useState('');
     const search = useDeferredValue(normalizeName(searchText.trim()));
     const hasPeople = rows.length > 0;
-    const emptyKey = hasPeople ? 'attendance.noMatch' : 'attendance.empty';
+    const emptyKey = hasPeople ? 'noMatch' : 'empty';
 
     function toggleSearch() {
         setSearchText('');
@@ -83,8 +83,8 @@ export default function LiveAttendanceScreen() {
                 empty={
                     <EmptyMessage
                         icon={hasPeople ? 'account-search-outline' : 'account-clock-outline'}
-                        title={t(`${emptyKey}.title`)}
-                        message={t(`${emptyKey}.message`)}
+                        title={t(`attendance.${emptyKey}.title`)}
+                        message={t(`attendance.${emptyKey}.message`)}
                     />
                 }
             />

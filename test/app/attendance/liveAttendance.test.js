@@ -88,9 +88,9 @@ test('one clock event renders one row and sends no request', async () => {
 });
 
 test('an event that arrives during a fetch is kept when the older reply arrives', async () => {
-    const services = await renderManagerHome([buildPerson('Ana Gil')]);
+    const services = await renderAttendance([buildPerson('Ana Gil')]);
     services.api.injectFault('GET /attendance', { delayMs: 2 * SECOND_MS });
-    await pressControl(/^Live attendance/);
+    act(() => services.realtime.emit('data:changed', { tags: ['Attendance'] }));
 
     await emitTimeline(services, 'Ana Gil', { events: [buildClockIn('10:00')] });
     await advanceTime(3 * SECOND_MS);
