@@ -1,5 +1,4 @@
 import { memo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useTheme } from 'react-native-paper';
 import { radii } from '../../theme/tokens.js';
@@ -18,10 +17,10 @@ function MonthDayCell({
     isTeam,
     isSelected,
     isToday,
+    t,
     format,
     onSelect,
 }) {
-    const { t } = useTranslation();
     const { colors, tones } = useTheme();
     const { shiftCount, firstShiftStart } = summary;
     const kinds = [

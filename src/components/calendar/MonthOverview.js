@@ -28,6 +28,7 @@ export default function MonthOverview({ teamId, date, onDateChange }) {
             isTeam={teamId !== null}
             isSelected={cellDate === date}
             isToday={cellDate === today}
+            t={t}
             format={format}
             onSelect={onDateChange}
         />

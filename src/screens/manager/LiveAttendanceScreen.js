@@ -13,6 +13,7 @@ import { useAttendance } from '../../hooks/useAttendance.js';
 import { useFormat } from '../../hooks/useFormat.js';
 import { spacing } from '../../theme/tokens.js';
 
+const FIRST_RENDER_ROW_COUNT = 6;
 const COMBINING_MARKS_PATTERN = /[\u0300-\u036f]/g;
 
 function normalizeName(text) {
@@ -38,6 +39,8 @@ export default function LiveAttendanceScreen() {
     const [isSearching, setIsSearching] = useState(false);
     const [searchText, setSearchText] = useState('');
     const search = useDeferredValue(normalizeName(searchText.trim()));
+    // The first render is kept small, so the screen opens at once on a slow phone.
+    const rowLimit = useDeferredValue(Infinity, FIRST_RENDER_ROW_COUNT);
     const hasPeople = rows.length > 0;
     const emptyKey = hasPeople ? 'noMatch' : 'empty';
 
@@ -72,7 +75,7 @@ export default function LiveAttendanceScreen() {
             )}
             <CardList
                 query={query}
-                items={listVisibleRows(rows, { filter, search })}
+                items={listVisibleRows(rows, { filter, search }).slice(0, rowLimit)}
                 renderItem={row => <AttendanceRow row={row} t={t} format={format} />}
                 header={
                     hasPeople && (
