@@ -1,28 +1,32 @@
-import { addDays, addMonths, getWeekStart, listDates } from '@noonbell/domain/dates.js';
-import { createContext, useContext, useMemo } from 'react';
+import {
+    addDays,
+    addMonths,
+    getIsoWeekday,
+    getMonthRange,
+    getWeekStart,
+    listDates,
+} from '@noonbell/domain/dates.js';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Calendar } from 'react-native-calendars';
-import { useTheme } from 'react-native-paper';
 import { useFormat } from '../../hooks/useFormat.js';
 import { spacing } from '../../theme/tokens.js';
 import AppText from '../ui/AppText.js';
 import Card from '../ui/Card.js';
 import PeriodStepper from '../ui/PeriodStepper.js';
 
-// The library memoises its cells by their marking, so a new renderer reaches them through a context.
-const RenderDayContext = createContext(null);
-
-function DayCell({ date }) {
-    return useContext(RenderDayContext)(date.dateString);
+/** Returns the seven dates of each week that overlaps month. */
+function listWeeks(month) {
+    const { startDate, endDate } = getMonthRange(month);
+    return listDates(getWeekStart(startDate), endDate)
+        .filter(date => getIsoWeekday(date) === 1)
+        .map(monday => listDates(monday, addDays(monday, 6)));
 }
 
-function WeekdayHeader({ current }) {
+function WeekdayHeader({ dates }) {
     const { formatDateLabel } = useFormat();
-    const monday = getWeekStart(current);
     return (
         <View aria-hidden style={styles.weekdays}>
-            {listDates(monday, addDays(monday, 6)).map(date => (
+            {dates.map(date => (
                 <AppText
                     key={date}
                     variant="caption"
@@ -59,13 +63,9 @@ function Legend({ items }) {
  */
 export default function MonthGrid({ month, onMonthChange, renderDay, legend, children }) {
     const { t } = useTranslation();
-    const { colors } = useTheme();
     const { formatDateLabel } = useFormat();
     const firstDate = `${month}-01`;
-    const calendarTheme = useMemo(
-        () => ({ calendarBackground: colors.surface, weekVerticalMargin: 1 }),
-        [colors],
-    );
+    const weeks = listWeeks(month);
     return (
         <Card style={styles.card}>
             <PeriodStepper
@@ -75,19 +75,18 @@ export default function MonthGrid({ month, onMonthChange, renderDay, legend, chi
                 onPrevious={() => onMonthChange(addMonths(month, -1))}
                 onNext={() => onMonthChange(addMonths(month, 1))}
             />
-            <RenderDayContext value={renderDay}>
-                <Calendar
-                    // The library reads `current` and `theme` only when it mounts.
-                    key={`${month}:${colors.surface}`}
-                    current={firstDate}
-                    theme={calendarTheme}
-                    firstDay={1}
-                    hideExtraDays
-                    customHeader={WeekdayHeader}
-                    dayComponent={DayCell}
-                    style={styles.calendar}
-                />
-            </RenderDayContext>
+            <View>
+                <WeekdayHeader dates={weeks[0]} />
+                {weeks.map(dates => (
+                    <View key={dates[0]} style={styles.week}>
+                        {dates.map(date => (
+                            <View key={date} style={styles.day}>
+                                {date.startsWith(month) && renderDay(date)}
+                            </View>
+                        ))}
+                    </View>
+                ))}
+            </View>
             {legend && <Legend items={legend} />}
             {children}
         </Card>
@@ -96,7 +95,8 @@ export default function MonthGrid({ month, onMonthChange, renderDay, legend, chi
 
 const styles = StyleSheet.create({
     card: { padding: spacing.sm, gap: spacing.xs },
-    calendar: { paddingLeft: 0, paddingRight: 0 },
+    week: { flexDirection: 'row', marginVertical: 1 },
+    day: { flex: 1, alignItems: 'center' },
     weekdays: { flexDirection: 'row', paddingBottom: spacing.sm },
     weekday: { flex: 1 },
     legend: {
