@@ -1,15 +1,17 @@
-import { MD3DarkTheme, MD3LightTheme, configureFonts, useTheme } from 'react-native-paper';
+import { DefaultTheme, configureFonts, useTheme } from 'react-native-paper';
 import { darkColors, darkTones, lightColors, lightTones } from './colors.js';
 import { fontFamilies } from './fonts.js';
 
-function buildTheme(paperTheme, colors, tones) {
+// Importing MD3LightTheme or MD3DarkTheme would bundle all of Paper: its Babel plugin lacks them.
+function buildTheme({ dark, colors, tones }) {
     return {
-        ...paperTheme,
+        ...DefaultTheme,
+        dark,
         fonts: configureFonts({
             config: { fontFamily: fontFamilies.regular, fontWeight: 'normal' },
         }),
         colors: {
-            ...paperTheme.colors,
+            ...DefaultTheme.colors,
             ...colors,
             primary: colors.link,
             background: colors.page,
@@ -24,8 +26,8 @@ function buildTheme(paperTheme, colors, tones) {
     };
 }
 
-export const lightTheme = buildTheme(MD3LightTheme, lightColors, lightTones);
-export const darkTheme = buildTheme(MD3DarkTheme, darkColors, darkTones);
+export const lightTheme = buildTheme({ dark: false, colors: lightColors, tones: lightTones });
+export const darkTheme = buildTheme({ dark: true, colors: darkColors, tones: darkTones });
 
 export function buildNavigationTheme({ dark, colors, tones }) {
     const buildFont = weight => ({ fontFamily: fontFamilies[weight], fontWeight: 'normal' });

@@ -10,7 +10,7 @@ import Button from '../ui/Button.js';
 import Card from '../ui/Card.js';
 import SectionHeader from '../ui/SectionHeader.js';
 import AvailabilityItem from './AvailabilityItem.js';
-import MemberSheet from './MemberSheet.js';
+import { renderMemberSheet } from './renderMemberSheet.js';
 import TeamAvailabilitySheet from './TeamAvailabilitySheet.js';
 
 const PAGE_SIZE = 20;
@@ -68,13 +68,12 @@ export default function AvailabilityRow({ teamId, day }) {
                     placeholder
                 )}
             </Card>
-            {selectedMember && (
-                <MemberSheet
-                    member={selectedMember}
-                    date={day.date}
-                    onClose={() => setSelectedMember(null)}
-                />
-            )}
+            {selectedMember &&
+                renderMemberSheet({
+                    member: selectedMember,
+                    date: day.date,
+                    onClose: () => setSelectedMember(null),
+                })}
             {isListOpen && (
                 <TeamAvailabilitySheet
                     queryArgs={queryArgs}

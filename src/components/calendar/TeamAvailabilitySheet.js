@@ -15,7 +15,7 @@ import ListRow from '../ui/ListRow.js';
 import SearchField from '../ui/SearchField.js';
 import StatusPill from '../ui/StatusPill.js';
 import { AVAILABILITY_TONES } from './calendarAppearance.js';
-import MemberSheet from './MemberSheet.js';
+import { renderMemberSheet } from './renderMemberSheet.js';
 
 /** The availability row as a searchable list. queryArgs are those of the row. */
 export default function TeamAvailabilitySheet({ queryArgs, day, onClose }) {
@@ -45,6 +45,14 @@ export default function TeamAvailabilitySheet({ queryArgs, day, onClose }) {
         );
     }
 
+    if (selectedMember) {
+        return renderMemberSheet({
+            member: selectedMember,
+            date: day.date,
+            onClose: () => setSelectedMember(null),
+            onNavigate: onClose,
+        });
+    }
     return (
         <BottomSheet isFullHeight title={formatDateLabel(day.date, 'long')} onClose={onClose}>
             <SearchField
@@ -63,14 +71,6 @@ export default function TeamAvailabilitySheet({ queryArgs, day, onClose }) {
                     />
                 }
             />
-            {selectedMember && (
-                <MemberSheet
-                    member={selectedMember}
-                    date={day.date}
-                    onClose={() => setSelectedMember(null)}
-                    onNavigate={onClose}
-                />
-            )}
         </BottomSheet>
     );
 }

@@ -24,7 +24,8 @@ function CategoryToggle({ category, isEnabled }) {
             subtitle={t(`notifications.categories.${category}.description`)}
             trailing={
                 <Switch
-                    aria-label={label}
+                    // The native Switch ignores aria-label.
+                    accessibilityLabel={label}
                     hitSlop={spacing.md}
                     color={colors.onAction}
                     trackColor={{ true: colors.action, false: colors.inputBorder }}

@@ -53,6 +53,7 @@ export default function CommentComposer({ taskId }) {
                     name="body"
                     placeholder={t('tasks.comments.placeholder')}
                     multiline
+                    scrollEnabled
                     readOnly={isSubmitting}
                     style={styles.field}
                     inputStyle={styles.input}

@@ -1,14 +1,18 @@
 import { useEffect } from 'react';
-import { Keyboard, ScrollView, StyleSheet, View } from 'react-native';
+import { Keyboard, ScrollView, StyleSheet, View, useWindowDimensions } from 'react-native';
 import { Dialog, Portal, useTheme } from 'react-native-paper';
 import { radii, spacing } from '../../theme/tokens.js';
 import AppText from './AppText.js';
 import Button from './Button.js';
 import IconTile from './IconTile.js';
 
+const MAX_HEIGHT_FRACTION = 0.8;
+
 /** Open while mounted. actions are Button props, in order from the top. */
 export default function ChoiceDialog({ icon, tone = 'brand', title, message, actions, onDismiss }) {
     const { colors } = useTheme();
+    // On iOS, Paper would resolve a percentage against the dialog's own height.
+    const maxHeight = useWindowDimensions().height * MAX_HEIGHT_FRACTION;
     // The dialog does not avoid the keyboard, which would cover its buttons.
     useEffect(() => Keyboard.dismiss(), []);
     return (
@@ -16,7 +20,7 @@ export default function ChoiceDialog({ icon, tone = 'brand', title, message, act
             <Dialog
                 visible
                 onDismiss={onDismiss}
-                style={[styles.dialog, { backgroundColor: colors.surface }]}
+                style={[styles.dialog, { maxHeight, backgroundColor: colors.surface }]}
             >
                 <ScrollView role="dialog" aria-label={title} contentContainerStyle={styles.content}>
                     {icon && <IconTile icon={icon} tone={tone} size={52} />}
@@ -36,7 +40,7 @@ export default function ChoiceDialog({ icon, tone = 'brand', title, message, act
 }
 
 const styles = StyleSheet.create({
-    dialog: { maxHeight: '90%', borderRadius: radii.sheet },
+    dialog: { borderRadius: radii.sheet },
     content: { gap: spacing.md, paddingHorizontal: spacing.xl, paddingBottom: spacing.xl },
     actions: { gap: spacing.sm, marginTop: spacing.sm },
 });

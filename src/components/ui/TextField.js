@@ -32,6 +32,8 @@ export default function TextField({
                 maxFontSizeMultiplier={MAX_FONT_SCALE}
                 placeholderTextColor={colors.textSecondary}
                 cursorColor={colors.link}
+                // iOS keeps the caret of a multiline input above the keyboard only if the page scrolls.
+                scrollEnabled={false}
                 onFocus={() => setIsFocused(true)}
                 onBlur={handleBlur}
                 style={[
@@ -57,5 +59,5 @@ const styles = StyleSheet.create({
         fontFamily: fontFamilies.regular,
         fontSize: 15,
     },
-    multiline: { minHeight: 92, maxHeight: 200, textAlignVertical: 'top' },
+    multiline: { minHeight: 92, textAlignVertical: 'top' },
 });

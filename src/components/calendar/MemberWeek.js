@@ -5,21 +5,19 @@ import { useCalendarText } from '../../hooks/useCalendarText.js';
 import { useProfile } from '../../hooks/useProfile.js';
 import { useSheetNavigation } from '../../hooks/useSheetNavigation.js';
 import AppText from '../ui/AppText.js';
-import BottomSheet from '../ui/BottomSheet.js';
-import Button from '../ui/Button.js';
 import DateBlock from '../ui/DateBlock.js';
 import ListGroup from '../ui/ListGroup.js';
 import ListRow from '../ui/ListRow.js';
 import AbsenceRow from './AbsenceRow.js';
 import { ENTRY_APPEARANCE } from './calendarAppearance.js';
 
-/** One member's shifts and absences in the week of date. onNavigate closes every open sheet. */
-export default function MemberSheet({ member, date, onClose, onNavigate = onClose }) {
+/** One member's shifts and absences in the week of date. onNavigate closes the sheet. */
+export default function MemberWeek({ member, date, onNavigate }) {
     const { t } = useTranslation();
     const { timezone } = useProfile().company;
     const text = useCalendarText();
     const navigate = useSheetNavigation(onNavigate);
-    const { id, fullName, canSchedule, shifts, absences } = member;
+    const { fullName, canSchedule, shifts, absences } = member;
     const { startDate, endDate } = getWeekRange(date);
 
     function renderShift(shift) {
@@ -43,15 +41,8 @@ export default function MemberSheet({ member, date, onClose, onNavigate = onClos
         );
     }
 
-    const addButton = (
-        <Button
-            icon="plus"
-            label={t('calendar.addShift')}
-            onPress={() => navigate('NewShift', { date, people: [{ id, fullName }] })}
-        />
-    );
     return (
-        <BottomSheet title={fullName} footer={canSchedule && addButton} onClose={onClose}>
+        <>
             <AppText variant="captionStrong" color="textSecondary">
                 {text.formatDateRange(startDate, endDate)}
             </AppText>
@@ -75,6 +66,6 @@ export default function MemberSheet({ member, date, onClose, onNavigate = onClos
                     />
                 )}
             </ListGroup>
-        </BottomSheet>
+        </>
     );
 }
