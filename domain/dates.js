@@ -9,7 +9,7 @@ export const DAY_MS = 24 * HOUR_MS;
 const formattersByTimezone = new Map();
 
 export function toEpochMs(instant) {
-    return new Date(instant).getTime();
+    return typeof instant === 'number' ? instant : new Date(instant).getTime();
 }
 
 export function toIsoString(instant) {

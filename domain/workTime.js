@@ -1,6 +1,7 @@
 // Derives periods, days and weeks from one employee's clock events.
 import { isPeriodExpired } from './clock.js';
 import { MINUTE_MS, getWeekStart, toEpochMs, toIsoString, toZonedDate } from './dates.js';
+import { groupItems } from './lists.js';
 
 function sumBy(items, getValue) {
     return items.reduce((sum, item) => sum + getValue(item), 0);
@@ -110,10 +111,8 @@ export function assignOvertime(workDays, contracts) {
  * events from the Monday of the first week; without contracts it is 0.
  */
 export function buildWorkDays(events, { timezone, now, contracts }) {
-    const periodsByDate = new Map();
-    for (const period of buildWorkPeriods(events, { timezone, now })) {
-        periodsByDate.set(period.date, [...(periodsByDate.get(period.date) ?? []), period]);
-    }
+    const periods = buildWorkPeriods(events, { timezone, now });
+    const periodsByDate = groupItems(periods, period => period.date);
     const workDays = [...periodsByDate.values()].map(summarizeDay);
     return contracts ? assignOvertime(workDays, contracts) : workDays;
 }

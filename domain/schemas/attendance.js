@@ -7,7 +7,7 @@ const epochMsSchema = z.number().describe('Epoch milliseconds, which keep a long
 const attendanceEventSchema = z.object({
     type: z.enum(CLOCK_EVENT_TYPES),
     at: epochMsSchema,
-    hasLocation: z.boolean().optional().describe('Present on `in` events.'),
+    hasLocation: z.boolean(),
 });
 
 export const attendanceSchema = z.object({

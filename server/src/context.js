@@ -2,6 +2,7 @@ import { CamelCasePlugin, Kysely, PostgresDialect } from 'kysely';
 import { migrateDatabase } from './database/migrate.js';
 import { createPool } from './database/pool.js';
 import { createLogger } from './logger.js';
+import { createSessionLoader } from './modules/auth/sessionLoader.js';
 import { joinRealtimeCluster } from './realtime/cluster.js';
 
 const systemClock = { now: () => new Date() };
@@ -13,6 +14,7 @@ const systemClock = { now: () => new Date() };
 export async function createContext(config, overrides = {}) {
     const { databaseUrl } = config;
     const logger = overrides.logger ?? createLogger(config.logLevel);
+    const clock = overrides.clock ?? systemClock;
     await migrateDatabase({ databaseUrl, logger });
 
     const pool = createPool({ databaseUrl, size: config.databasePoolSize, logger });
@@ -26,7 +28,8 @@ export async function createContext(config, overrides = {}) {
         pool,
         db,
         realtime: await joinRealtimeCluster({ databaseUrl, logger }),
-        clock: systemClock,
+        clock,
+        sessionLoader: createSessionLoader({ db, clock }),
         afterCommit: callback => callback(),
         ...overrides,
     };

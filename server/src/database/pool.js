@@ -44,6 +44,8 @@ export function createPool({ databaseUrl, size, logger }) {
         idleTimeoutMillis: 5 * 60_000,
         keepAlive: true,
         max: size,
+        // Compiling a statement would take longer than running any of these.
+        options: '-c jit=off',
         types,
     });
     // Without both listeners, a database restart raises an uncaught exception.

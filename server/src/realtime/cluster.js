@@ -3,6 +3,7 @@ import { MAX_JSON_BODY_BYTES } from '@noonbell/domain/limits.js';
 import { createAdapter } from '@socket.io/postgres-adapter';
 import { Server } from 'socket.io';
 import { createPool } from '../database/pool.js';
+import { createPublisher } from './publisher.js';
 
 // One connection listens and one publishes, which keeps the events of a process in order.
 const POOL_SIZE = 2;
@@ -14,9 +15,10 @@ const POOL_SIZE = 2;
  */
 export async function joinRealtimeCluster({ databaseUrl, logger }) {
     const pool = createPool({ databaseUrl, size: POOL_SIZE, logger });
+    const publisher = createPublisher(pool);
     const events = new EventEmitter();
     const adapterPool = {
-        query: (text, values) => pool.query(text, values),
+        query: publisher.query,
         async connect() {
             const client = await pool.connect();
             // The adapter replaces a lost LISTEN connection but never returns it to the pool.
@@ -39,13 +41,10 @@ export async function joinRealtimeCluster({ databaseUrl, logger }) {
         await once(listenClient, 'drain');
     }
 
-    // Publishing uses one connection, so this query completes after every queued message.
-    const drainPublisher = () => pool.query('select 1').catch(() => {});
-
     async function close() {
-        await drainPublisher();
+        await publisher.drain();
         await io.of('/').adapter.close();
-        await drainPublisher();
+        await publisher.drain();
         await pool.end();
     }
 

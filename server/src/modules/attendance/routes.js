@@ -1,5 +1,5 @@
 import { attendanceSchema } from '@noonbell/domain/schemas/attendance.js';
-import { getAttendanceJson } from './service.js';
+import { getAttendance } from './service.js';
 
 export default async function registerAttendanceRoutes(app, { context }) {
     app.get(
@@ -11,9 +11,6 @@ export default async function registerAttendanceRoutes(app, { context }) {
                 response: { 200: attendanceSchema },
             },
         },
-        async (request, reply) => {
-            const json = await getAttendanceJson(context, request.actor);
-            return reply.type('application/json').send(json);
-        },
+        request => getAttendance(context, request.actor),
     );
 }

@@ -1,45 +1,65 @@
-import { addDays, toZonedDate } from '@noonbell/domain/dates.js';
+import { addDays, toEpochMs, toIsoString, toZonedDate } from '@noonbell/domain/dates.js';
+import { groupItems } from '@noonbell/domain/lists.js';
 import { getDay } from '@noonbell/domain/schedule.js';
-import { listManagedPeople, listRecentEvents } from './queries.js';
+import { listRecentEvents, readRoster } from './queries.js';
 
-// Holds {version, eventsJson} per employee. The version covers every input of listRecentEvents, and
+// Holds {version, events} per employee. The version covers every input of listRecentEvents, and
 // any write to a timeline increments its revision, so an entry never needs to be invalidated.
 const eventsCache = new Map();
 
-/** Returns the eventsJson of each of people by id, and queries only those that have changed. */
-async function loadEventsJson(db, people, days) {
+/** Returns the events of each of people by id, and queries only those that have changed. */
+async function loadEvents(db, people, days) {
     const getVersion = person => `${days.today.start}/${person.revision}/${person.nightShiftStart}`;
-    const eventsJsonById = new Map();
+    const eventsById = new Map();
     const changedPeople = [];
     for (const person of people) {
         const entry = eventsCache.get(person.id);
         if (entry?.version === getVersion(person)) {
-            eventsJsonById.set(person.id, entry.eventsJson);
+            eventsById.set(person.id, entry.events);
         } else {
             changedPeople.push(person);
         }
     }
-    const rows = changedPeople.length > 0 ? await listRecentEvents(db, changedPeople, days) : [];
+
+    const eventLists =
+        changedPeople.length > 0 ? await listRecentEvents(db, changedPeople, days) : [];
     for (const [index, person] of changedPeople.entries()) {
-        const { eventsJson } = rows[index];
-        eventsCache.set(person.id, { version: getVersion(person), eventsJson });
-        eventsJsonById.set(person.id, eventsJson);
+        eventsCache.set(person.id, { version: getVersion(person), events: eventLists[index] });
+        eventsById.set(person.id, eventLists[index]);
     }
-    return eventsJsonById;
+    return eventsById;
 }
 
-/** Returns the reply of attendanceSchema as JSON text. */
-export async function getAttendanceJson({ db, clock }, actor) {
+export async function getAttendance({ db, clock }, actor) {
     const now = clock.now();
     const date = toZonedDate(now, actor.timezone);
     const days = {
         yesterday: getDay(addDays(date, -1), actor.timezone),
         today: getDay(date, actor.timezone),
     };
-    const people = await listManagedPeople(db, actor.id, days);
-    const eventsJsonById = await loadEventsJson(db, people, days);
-    const items = people.map(
-        ({ id, fieldsJson }) => `{${fieldsJson},"events":[${eventsJsonById.get(id)}]}`,
-    );
-    return `{"serverTime":${JSON.stringify(now)},"people":[${items.join(',')}]}`;
+    const todayStartMs = toEpochMs(days.today.start);
+
+    const roster = await readRoster(db, actor.id, days);
+    const shiftsById = groupItems(roster.shifts, shift => shift.employeeId);
+    const absencesById = groupItems(roster.absences, absence => absence.employeeId);
+    const people = roster.people.map(({ id, fullName, revision }) => {
+        const shifts = shiftsById.get(id) ?? [];
+        const nightShift = shifts.find(shift => shift.start < todayStartMs);
+        const nightShiftStart = nightShift ? toIsoString(nightShift.start) : null;
+        return {
+            id,
+            fullName,
+            revision,
+            shifts,
+            nightShiftStart,
+            absences: absencesById.get(id) ?? [],
+            events: [],
+        };
+    });
+
+    const eventsById = await loadEvents(db, people, days);
+    for (const person of people) {
+        person.events = eventsById.get(person.id);
+    }
+    return { serverTime: toIsoString(now), people };
 }

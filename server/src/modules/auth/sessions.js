@@ -74,28 +74,12 @@ export function endCompanySsoSessions(context, companyId) {
     );
 }
 
-async function findSessionRow(context, token) {
-    const { rows } = await sql`
-        select sessions.id as session_id, sessions.account_id, sessions.method, employees.active,
-            employees.id, employees.company_id, employees.team_id, employees.role,
-            employees.full_name, employees.language, employees.manager_id,
-            teams.manager_id as team_manager_id, companies.timezone, companies.work_week
-        from sessions
-        left join employees on employees.id = sessions.employee_id
-        left join teams on teams.id = employees.team_id
-        left join companies on companies.id = employees.company_id
-        where sessions.token_hash = ${hashToken(token)}
-            and sessions.expires_at > ${context.clock.now()}
-    `.execute(context.db);
-    return rows[0];
-}
-
 /**
  * Returns the session {id, accountId, method, actor} of token. actor is null without a company, else
  * {id, companyId, teamId, role, fullName, language, managerId, teamManagerId, timezone, workWeek}.
  */
 export async function authenticateToken(context, token) {
-    const row = typeof token === 'string' && (await findSessionRow(context, token));
+    const row = typeof token === 'string' && (await context.sessionLoader.load(hashToken(token)));
     if (!row) {
         throw new RequestError(401, 'session_expired', 'The session token is missing or expired');
     }
