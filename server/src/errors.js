@@ -29,6 +29,13 @@ export class ForbiddenError extends RequestError {
     }
 }
 
+/** For a create whose client-generated id is stored with a different record. */
+export class IdConflictError extends RequestError {
+    constructor(resourceName, code = 'id_conflict') {
+        super(409, code, `id belongs to another ${resourceName}`);
+    }
+}
+
 /** issues is a list of zod issues, or of {path, message} in the same shape. */
 export class ValidationError extends RequestError {
     constructor(issues) {

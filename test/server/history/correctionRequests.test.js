@@ -57,7 +57,7 @@ test('a request sent twice is stored and announced once', async () => {
 test("the id of someone else's request is refused", async () => {
     const reply = await requestCorrection(people.colleague, DATE, PROPOSAL, { id: correction.id });
 
-    assert.equal(reply.body.code, 'correction_id_in_use');
+    assert.equal(reply.body.code, 'id_conflict');
 });
 
 test('a new request for the same day replaces the pending one', async () => {

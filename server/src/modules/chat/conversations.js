@@ -2,7 +2,7 @@ import { MAX_GROUP_MEMBERS } from '@noonbell/domain/limits.js';
 import { buildRecencyCursor } from '@noonbell/domain/schemas/recencyPaging.js';
 import { buildPage } from '../../database/paging.js';
 import { runInTransaction } from '../../database/transaction.js';
-import { ForbiddenError, NotFoundError, RequestError } from '../../errors.js';
+import { ForbiddenError, IdConflictError, NotFoundError, RequestError } from '../../errors.js';
 import { emitDataChanged } from '../../realtime/emit.js';
 import { getConversationRoom, getEmployeeRoom } from '../../realtime/rooms.js';
 import { emitGroupChanged, publishChatEvent } from './broadcast.js';
@@ -68,7 +68,7 @@ export function createConversation(rootContext, actor, { id, kind, name = null, 
         }
         const existingId = await findExistingConversationId(context, actor, conversation);
         if (!existingId) {
-            throw new RequestError(409, 'id_conflict', 'id belongs to another conversation');
+            throw new IdConflictError('conversation');
         }
         return getConversation(context, actor, existingId);
     });

@@ -1,5 +1,5 @@
 import { buildPage } from '../../database/paging.js';
-import { NotFoundError, RequestError } from '../../errors.js';
+import { IdConflictError, NotFoundError } from '../../errors.js';
 import { emitEvent } from '../../realtime/emit.js';
 import { getEmployeeRoom } from '../../realtime/rooms.js';
 import { publishChatEvent } from './broadcast.js';
@@ -26,7 +26,7 @@ async function getRepeatedMessage(context, actor, fields) {
     await assertMember(context, actor, fields.conversationId);
     const message = await queries.findOwnMessage(context.db, fields);
     if (!message) {
-        throw new RequestError(409, 'id_conflict', 'id belongs to another message');
+        throw new IdConflictError('message');
     }
     return message;
 }

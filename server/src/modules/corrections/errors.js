@@ -11,7 +11,6 @@ const REFUSALS = {
     correction_overlap: [409, 'proposedEvents overlaps a work period of a neighbouring day'],
     correction_day_changed: [409, 'The events of the day have changed since the proposal was made'],
     correction_not_pending: [409, 'The correction request is already decided or cancelled'],
-    correction_id_in_use: [409, 'Another correction request has this id'],
 };
 
 export function createCorrectionError(code) {

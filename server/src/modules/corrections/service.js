@@ -1,7 +1,7 @@
 // Every write locks the requester's timeline first, which orders it among their clock actions,
 // their other requests and the decisions on them.
 import { runInTransaction } from '../../database/transaction.js';
-import { ForbiddenError } from '../../errors.js';
+import { ForbiddenError, IdConflictError } from '../../errors.js';
 import { emitDataChanged } from '../../realtime/emit.js';
 import { getEmployeeRoom, getManagerRoom } from '../../realtime/rooms.js';
 import { lockTimeline } from '../clock/queries.js';
@@ -55,7 +55,7 @@ export function createCorrection(rootContext, actor, input) {
         const createdAt = context.clock.now();
         const row = { id, employeeId, date, recordedEvents, proposedEvents, reason, createdAt };
         if (!(await queries.insertCorrection(db, row))) {
-            throw createCorrectionError('correction_id_in_use');
+            throw new IdConflictError('correction request');
         }
 
         const correction = await getCorrection(context, actor, id);

@@ -1,6 +1,6 @@
 import { evaluateLeaveRequest } from '@noonbell/domain/leaveEvaluation.js';
 import { runInTransaction } from '../../database/transaction.js';
-import { NotFoundError, RequestError } from '../../errors.js';
+import { IdConflictError, NotFoundError, RequestError } from '../../errors.js';
 import { SUPPORTED_CONTENT_TYPES, removeFile, storeFile } from '../../files/storage.js';
 import { readEvaluationInputs } from './balanceQueries.js';
 import { lockEmployeeLeave } from './locks.js';
@@ -8,7 +8,7 @@ import { publishLeaveChange } from './publishChange.js';
 import { findRequest, insertRequest } from './requestQueries.js';
 
 function createIdConflictError() {
-    return new RequestError(409, 'leave_id_conflict', 'The id belongs to a different request');
+    return new IdConflictError('leave request', 'leave_id_conflict');
 }
 
 /** Returns the stored request of expectedValues.id, or throws unless it has all of those values. */

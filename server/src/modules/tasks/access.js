@@ -1,14 +1,8 @@
 import { canViewProject, canViewTask } from '@noonbell/domain/tasks.js';
-import { NotFoundError, RequestError } from '../../errors.js';
+import { NotFoundError } from '../../errors.js';
 import { listActorTeams } from '../people/queries.js';
 import { findProject } from './projectQueries.js';
 import { findTask } from './taskQueries.js';
-
-export class IdConflictError extends RequestError {
-    constructor() {
-        super(409, 'id_conflict', 'id belongs to another record');
-    }
-}
 
 /** Returns the actor as the viewer of domain/tasks.js. */
 export async function getViewer(db, actor) {

@@ -1,5 +1,6 @@
 import { buildPage } from '../../database/paging.js';
-import { IdConflictError, getVisibleTask } from './access.js';
+import { IdConflictError } from '../../errors.js';
+import { getVisibleTask } from './access.js';
 import * as queries from './commentQueries.js';
 import { emitCommentAdded, notifyAboutTask } from './taskEvents.js';
 import { runWithLockedTask } from './taskService.js';
@@ -16,7 +17,7 @@ export function addComment(rootContext, viewer, taskId, { id, body }) {
         const isInserted = await queries.insertComment(context.db, row);
         const comment = await queries.findComment(context.db, taskId, id);
         if (comment?.authorId !== viewer.id) {
-            throw new IdConflictError();
+            throw new IdConflictError('comment');
         }
         if (isInserted) {
             const employeeIds = await queries.listParticipantIds(context.db, task);

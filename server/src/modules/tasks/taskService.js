@@ -1,7 +1,7 @@
 import { canChangeTaskStatus, canEditTask, pickChangedFields } from '@noonbell/domain/tasks.js';
 import { runInTransaction } from '../../database/transaction.js';
-import { ForbiddenError, RequestError } from '../../errors.js';
-import { IdConflictError, getVisibleProject, getVisibleTask } from './access.js';
+import { ForbiddenError, IdConflictError, RequestError } from '../../errors.js';
+import { getVisibleProject, getVisibleTask } from './access.js';
 import { emitTaskChanged, notifyAboutTask } from './taskEvents.js';
 import * as queries from './taskQueries.js';
 
@@ -106,7 +106,7 @@ export function createTask(rootContext, viewer, { id, ...fields }) {
         const isInserted = await queries.insertTask(context.db, row);
         const task = await queries.findTask(context.db, id);
         if (task?.creatorId !== viewer.id) {
-            throw new IdConflictError();
+            throw new IdConflictError('task');
         }
         if (!isInserted) {
             const isUnchanged = task.updatedAt === task.createdAt;
