@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { CLOCK_EVENT_TYPES } from '../clock.js';
-import { createTextSchema, dateSchema, idSchema, instantSchema, pageSizeSchema } from './common.js';
+import { createTextSchema, dateSchema, idSchema, instantSchema } from './common.js';
+import { idPageQuerySchema } from './paging.js';
 
 const MAX_CORRECTION_EVENTS = 200;
 const MAX_REASON_LENGTH = 500;
@@ -24,8 +25,7 @@ export const correctionInputSchema = z.object({
 
 export const correctionListQuerySchema = z.object({
     scope: z.enum(['own', 'awaiting_decision']).default('own'),
-    cursor: idSchema.optional(),
-    limit: pageSizeSchema,
+    ...idPageQuerySchema.shape,
 });
 
 export const correctionSchema = z.object({

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { DOCUMENT_CATEGORIES } from '../documents.js';
-import { createTextSchema, idSchema, instantSchema, pageSizeSchema } from './common.js';
+import { createTextSchema, idSchema, instantSchema } from './common.js';
+import { createKeysetQuerySchema } from './paging.js';
 
 export const periodSchema = z
     .string('Must be a month as YYYY-MM')
@@ -23,11 +24,4 @@ export const documentSchema = z.object({
     publishedAt: z.string(),
 });
 
-export const documentsQuerySchema = z.object({
-    cursor: z
-        .string()
-        .transform(cursor => cursor.split('_'))
-        .pipe(z.tuple([instantSchema, idSchema]))
-        .optional(),
-    limit: pageSizeSchema,
-});
+export const documentsQuerySchema = createKeysetQuerySchema([instantSchema, idSchema]);

@@ -6,8 +6,8 @@ import {
     dateSchema,
     defineRule,
     idSchema,
-    pageSizeSchema,
 } from './common.js';
+import { createKeysetQuerySchema } from './paging.js';
 
 const MAX_NOTE_LENGTH = 1000;
 
@@ -16,14 +16,7 @@ function createRangeSchema(shape) {
     return addDateRangeRules(schema, 'startDate', 'endDate');
 }
 
-const pageShape = {
-    cursor: z
-        .string()
-        .transform(cursor => cursor.split('_'))
-        .pipe(z.tuple([dateSchema, idSchema]))
-        .optional(),
-    limit: pageSizeSchema,
-};
+const pageShape = createKeysetQuerySchema([dateSchema, idSchema]).shape;
 
 export const leavePeriodSchema = createRangeSchema({
     startHalf: z.boolean().default(false).describe('The first date is afternoon only.'),

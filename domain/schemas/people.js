@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { LANGUAGES } from '../languages.js';
-import { createOptionalTextSchema, idSchema, pageSizeSchema } from './common.js';
+import { createOptionalTextSchema, idSchema } from './common.js';
+import { idPageQuerySchema } from './paging.js';
 
 export const ROLES = ['employee', 'manager'];
 
@@ -54,6 +55,5 @@ export const peopleQuerySchema = z.object({
     search: createOptionalTextSchema(100).default(''),
     scope: z.enum(['company', 'managed']).default('company'),
     teamId: idSchema.optional().describe("Keeps the team's members and its manager."),
-    cursor: idSchema.optional(),
-    limit: pageSizeSchema,
+    ...idPageQuerySchema.shape,
 });

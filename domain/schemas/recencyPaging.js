@@ -1,22 +1,20 @@
 // Paging of the inbox and the chat list, which are ordered by an instant and then by id, newest first.
 import { z } from 'zod';
 import { createPageSchema, idSchema, instantSchema, pageSizeSchema } from './common.js';
+import { buildKeysetCursor, createKeysetCursorSchema } from './paging.js';
 
-const CURSOR_SEPARATOR = '_';
 // Sorts after every stored row, so the first page needs no query of its own.
-const FIRST_PAGE_CURSOR = '2999-12-31T00:00:00Z_ffffffff-ffff-ffff-ffff-ffffffffffff';
-
-export function buildRecencyCursor(instant, id) {
-    return `${instant}${CURSOR_SEPARATOR}${id}`;
-}
+const FIRST_PAGE_CURSOR = buildKeysetCursor([
+    '2999-12-31T00:00:00Z',
+    'ffffffff-ffff-ffff-ffff-ffffffffffff',
+]);
 
 /** Parses `cursor` into [instant, id]. */
 export const recencyQuerySchema = z.object({
     cursor: z
         .string()
         .default(FIRST_PAGE_CURSOR)
-        .transform(cursor => cursor.split(CURSOR_SEPARATOR))
-        .pipe(z.tuple([instantSchema, idSchema])),
+        .pipe(createKeysetCursorSchema([instantSchema, idSchema])),
     limit: pageSizeSchema,
 });
 

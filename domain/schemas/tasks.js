@@ -7,8 +7,8 @@ import {
     dateSchema,
     idSchema,
     instantSchema,
-    pageSizeSchema,
 } from './common.js';
+import { createKeysetQuerySchema, idPageQuerySchema } from './paging.js';
 
 const MAX_TITLE_LENGTH = 120;
 const MAX_TEXT_LENGTH = 4000;
@@ -18,17 +18,6 @@ const prioritySchema = z.enum(TASK_PRIORITIES);
 const titleSchema = createTextSchema(MAX_TITLE_LENGTH);
 const descriptionSchema = createOptionalTextSchema(MAX_TEXT_LENGTH);
 const taskCountsSchema = z.record(statusSchema, z.number());
-
-/** A cursor that holds the sort keys of the last item, so it outlives a change of that item. */
-function createKeysetQuerySchema(keySchemas) {
-    const cursorSchema = z
-        .string()
-        .transform(cursor => cursor.split(','))
-        .pipe(z.tuple(keySchemas));
-    return z.object({ cursor: cursorSchema.optional(), limit: pageSizeSchema });
-}
-
-export const idPageQuerySchema = z.object({ cursor: idSchema.optional(), limit: pageSizeSchema });
 
 export const projectCreationSchema = z.object({
     id: idSchema,

@@ -1,6 +1,5 @@
 import { MAX_GROUP_MEMBERS } from '@noonbell/domain/limits.js';
-import { buildRecencyCursor } from '@noonbell/domain/schemas/recencyPaging.js';
-import { buildPage } from '../../database/paging.js';
+import { buildKeysetPage } from '../../database/paging.js';
 import { runInTransaction } from '../../database/transaction.js';
 import { ForbiddenError, IdConflictError, NotFoundError, RequestError } from '../../errors.js';
 import { emitDataChanged } from '../../realtime/emit.js';
@@ -10,7 +9,7 @@ import * as queries from './conversationQueries.js';
 
 export async function listConversations({ db }, actor, { cursor, limit }) {
     const rows = await queries.listConversations(db, actor.id, { cursor, limit: limit + 1 });
-    const page = buildPage(rows, limit, row => buildRecencyCursor(row.lastActivityAt, row.id));
+    const page = buildKeysetPage(rows, limit, ['lastActivityAt', 'id']);
     return { ...page, unreadCount: rows[0]?.unreadTotal ?? 0 };
 }
 

@@ -1,4 +1,5 @@
 import { sql } from 'kysely';
+import { buildKeysetFilter } from '../../database/paging.js';
 
 /** The actor's own documents and the company-wide ones. A role grants nothing more. */
 function selectVisibleDocuments(db, actor) {
@@ -12,9 +13,7 @@ export function listVisibleDocuments(db, actor, { cursor, limit }) {
     return selectVisibleDocuments(db, actor)
         .select(['id', 'employeeId', 'category', 'title', 'period'])
         .select(['contentType', 'sizeBytes', 'publishedAt'])
-        .$if(cursor !== undefined, query =>
-            query.where(sql`(published_at, id) < (${sql.join(cursor)})`),
-        )
+        .where(buildKeysetFilter(['publishedAt', 'id'], cursor, 'desc'))
         .orderBy('publishedAt', 'desc')
         .orderBy('id', 'desc')
         .limit(limit)

@@ -1,4 +1,4 @@
-import { buildPage } from '../../database/paging.js';
+import { buildKeysetPage } from '../../database/paging.js';
 import { NotFoundError } from '../../errors.js';
 import * as queries from './queries.js';
 
@@ -7,7 +7,7 @@ export async function listDocuments(context, actor, { cursor, limit }) {
         cursor,
         limit: limit + 1,
     });
-    return buildPage(rows, limit, row => `${row.publishedAt}_${row.id}`);
+    return buildKeysetPage(rows, limit, ['publishedAt', 'id']);
 }
 
 /** Returns the {storagePath, contentType, fileName} of a document that the actor may read. */

@@ -48,7 +48,7 @@ export async function listEmployeeRequests(db, employeeId, { status, cursor, lim
         ${buildRequestSelect(sql`leave_requests`)}
         where request.employee_id = ${employeeId}
             and request.status = coalesce(${status ?? null}, request.status)
-            and ${buildCursorFilter(cursor, { isDescending: true })}
+            and ${buildCursorFilter(cursor, 'desc')}
         order by request.start_date desc, request.id desc
         limit ${limit}
     `.execute(db);

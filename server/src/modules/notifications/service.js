@@ -1,6 +1,5 @@
 import { NOTIFICATION_CATEGORIES, buildNotification } from '@noonbell/domain/notifications.js';
-import { buildRecencyCursor } from '@noonbell/domain/schemas/recencyPaging.js';
-import { buildPage } from '../../database/paging.js';
+import { buildKeysetPage } from '../../database/paging.js';
 import { NotFoundError } from '../../errors.js';
 import { emitDataChanged } from '../../realtime/emit.js';
 import { getEmployeeRoom } from '../../realtime/rooms.js';
@@ -9,7 +8,7 @@ import * as queries from './queries.js';
 export async function listNotifications({ db }, actor, { cursor, limit }) {
     const rows = await queries.listInboxItems(db, actor.id, { cursor, limit: limit + 1 });
     const items = rows.map(row => buildNotification(row, actor.language));
-    const page = buildPage(items, limit, item => buildRecencyCursor(item.createdAt, item.id));
+    const page = buildKeysetPage(items, limit, ['createdAt', 'id']);
     return { ...page, unreadCount: rows[0]?.unreadTotal ?? 0 };
 }
 

@@ -1,7 +1,7 @@
 import { idParamsSchema } from '@noonbell/domain/schemas/common.js';
+import { idPageQuerySchema } from '@noonbell/domain/schemas/paging.js';
 import {
     assigneePageSchema,
-    idPageQuerySchema,
     projectChangesSchema,
     projectCreationSchema,
     projectPageSchema,

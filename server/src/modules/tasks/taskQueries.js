@@ -1,5 +1,5 @@
 import { sql } from 'kysely';
-import { buildPage } from '../../database/paging.js';
+import { buildKeysetFilter, buildKeysetPage } from '../../database/paging.js';
 
 const DUE_ORDER_KEYS = ['sortDate', 'priority', 'createdAt', 'id'];
 
@@ -15,16 +15,13 @@ function selectTaskSummaries(db) {
 
 /** Returns a page of query, sorted by the task columns in keys. cursor has a value for each key. */
 async function fetchTaskPage(query, { keys, direction = 'asc' }, { cursor, limit }) {
-    const columns = keys.map(key => sql.ref(`tasks.${key}`));
-    const operator = direction === 'asc' ? '>' : '<';
+    const columns = keys.map(key => `tasks.${key}`);
     const rows = await columns
         .reduce((sortedQuery, column) => sortedQuery.orderBy(column, direction), query)
-        .$if(cursor !== undefined, sortedQuery =>
-            sortedQuery.where(sql`(${sql.join(columns)})`, operator, sql`(${sql.join(cursor)})`),
-        )
+        .where(buildKeysetFilter(columns, cursor, direction))
         .limit(limit + 1)
         .execute();
-    return buildPage(rows, limit, row => keys.map(key => row[key]).join(','));
+    return buildKeysetPage(rows, limit, keys);
 }
 
 function selectAssignedTasks(db, assigneeId) {

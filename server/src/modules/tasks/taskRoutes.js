@@ -3,11 +3,11 @@ import {
     idParamsSchema,
     successSchema,
 } from '@noonbell/domain/schemas/common.js';
+import { idPageQuerySchema } from '@noonbell/domain/schemas/paging.js';
 import {
     commentCreationSchema,
     commentSchema,
     doneTasksQuerySchema,
-    idPageQuerySchema,
     openTasksQuerySchema,
     taskChangesSchema,
     taskCreationSchema,
