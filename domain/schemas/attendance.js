@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { CLOCK_EVENT_TYPES } from '../clock.js';
-import { absencePeriodSchema } from './calendar.js';
+import { absencePeriodSchema } from './absences.js';
 
 const epochMsSchema = z.number().describe('Epoch milliseconds, which keep a long list small.');
 

@@ -1,6 +1,7 @@
 // The queries and replies that read the calendar.
 import { z } from 'zod';
 import { countDaysBetween } from '../dates.js';
+import { absenceSchema, absenceStatusSchema, holidaySchema } from './absences.js';
 import {
     addDateRangeRules,
     createOptionalTextSchema,
@@ -41,8 +42,6 @@ function createRangeQuerySchema(maxDays, shape) {
     );
 }
 
-const absenceStatusSchema = z.enum(['approved', 'pending']);
-
 export const daySummariesQuerySchema = createRangeQuerySchema(MAX_SUMMARY_DAYS);
 export const agendaQuerySchema = createRangeQuerySchema(MAX_DETAIL_DAYS, offsetPagingShape);
 export const membersQuerySchema = createRangeQuerySchema(MAX_DETAIL_DAYS, {
@@ -53,14 +52,6 @@ export const membersQuerySchema = createRangeQuerySchema(MAX_DETAIL_DAYS, {
 
 const intervalSchema = z.object({ start: z.string(), end: z.string() });
 
-export const absencePeriodSchema = z.object({
-    startDate: z.string(),
-    endDate: z.string(),
-    startHalf: z.boolean(),
-    endHalf: z.boolean(),
-});
-
-const absenceSchema = absencePeriodSchema.extend({ id: z.string(), status: absenceStatusSchema });
 const personNameSchema = z.object({ id: z.string(), fullName: z.string() });
 
 const groupShape = {
@@ -110,7 +101,7 @@ export const agendaSchema = createPageSchema(shiftGroupSchema).extend({
         }),
     ),
     events: z.array(calendarEventSchema.extend({ creatorName: z.string() })),
-    holidays: z.array(z.object({ date: z.string(), name: z.string() })),
+    holidays: z.array(holidaySchema),
 });
 
 const memberSchema = personNameSchema.extend({

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { LEAVE_KINDS, LEAVE_STATUSES } from '../leave.js';
+import { absenceSchema, holidaySchema } from './absences.js';
 import {
     addDateRangeRules,
     createOptionalTextSchema,
@@ -63,19 +64,9 @@ const leaveBalanceSchema = z.object({
     remainingDays: z.number().nullable(),
 });
 
-const holidaySchema = z.object({ date: z.string(), name: z.string() });
+const employeeAbsenceSchema = absenceSchema.extend({ employeeId: z.string() });
 
-const absenceSchema = z.object({
-    id: z.string(),
-    employeeId: z.string(),
-    startDate: z.string(),
-    endDate: z.string(),
-    startHalf: z.boolean(),
-    endHalf: z.boolean(),
-    status: z.enum(['pending', 'approved']),
-});
-
-export const teamAbsenceSchema = absenceSchema.extend({ fullName: z.string() });
+export const teamAbsenceSchema = employeeAbsenceSchema.extend({ fullName: z.string() });
 
 export const absenceCountsSchema = z.object({
     days: z
@@ -86,7 +77,7 @@ export const absenceCountsSchema = z.object({
 
 export const leaveCalendarSchema = z.object({
     holidays: z.array(holidaySchema),
-    absences: z.array(absenceSchema),
+    absences: z.array(employeeAbsenceSchema),
     shiftDates: z.array(z.string()),
 });
 
