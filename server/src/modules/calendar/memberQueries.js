@@ -1,4 +1,5 @@
 import { sql } from 'kysely';
+import { buildNameSearchCondition, buildTeamMemberCondition } from '../people/conditions.js';
 
 // A manager schedules the people that they manage, and themselves.
 function buildSchedulableCondition(actor) {
@@ -22,11 +23,10 @@ export async function listTeamMembers(
         from employees
         where active
             and (
-                team_id = ${teamId}
-                or id = (select manager_id from teams where id = ${teamId})
+                ${buildTeamMemberCondition(teamId)}
                 or (manager_id = ${includesReports ? actor.id : null} and team_id <> all(${actorTeamIds}::uuid[]))
             )
-            and (${search} = '' or strpos(lower(unaccent(full_name)), lower(unaccent(${search}))) > 0)
+            and (${search} = '' or ${buildNameSearchCondition(search)})
         order by id <> ${actor.id}, full_name, id
     `.execute(db);
     return rows;

@@ -1,5 +1,6 @@
 // No query here selects a leave type, note or attachment: colleagues receive these rows.
 import { sql } from 'kysely';
+import { buildTeamMemberCondition } from '../people/conditions.js';
 import { buildCursorFilter } from './paging.js';
 
 const MAX_NAMED_COLLEAGUES = 3;
@@ -12,10 +13,7 @@ function buildTeamAbsenceSelect({ teamId, startDate, endDate }) {
         from employees
         join leave_requests request on request.employee_id = employees.id
         where employees.active
-            and (
-                employees.team_id = ${teamId}
-                or employees.id = (select manager_id from teams where teams.id = ${teamId})
-            )
+            and ${buildTeamMemberCondition(teamId)}
             and request.status in ('pending', 'approved')
             and request.end_date >= ${startDate} and request.start_date <= ${endDate}
     `;

@@ -1,4 +1,5 @@
 import { sql } from 'kysely';
+import { buildNameSearchCondition, buildTeamMemberCondition } from './conditions.js';
 
 export function listMemberships(db, accountId) {
     return db
@@ -81,12 +82,10 @@ export function updateEmployeeLanguage(db, employeeId, language) {
 
 /** Returns active colleagues by name. search ignores case and accents; cursor is an employee id. */
 export function searchPeople(db, actor, { search, scope, teamId, cursor, limit }) {
-    const matchesSearch = sql`strpos(lower(unaccent(full_name)), lower(unaccent(${search}))) > 0`;
     const isManaged = sql`id in (
         select employee_id from employee_managers where manager_id = ${actor.id}
         union all select ${actor.id}::uuid
     )`;
-    const isInTeam = sql`(team_id = ${teamId} or id = (select manager_id from teams where id = ${teamId}))`;
     const followsCursor = sql`(full_name, id) > (
         select full_name, id from employees where id = ${cursor} and company_id = ${actor.companyId}
     )`;
@@ -95,9 +94,9 @@ export function searchPeople(db, actor, { search, scope, teamId, cursor, limit }
         .select(['id', 'fullName', 'jobTitle'])
         .where('companyId', '=', actor.companyId)
         .where('active', 'is', true)
-        .$if(search !== '', query => query.where(matchesSearch))
+        .$if(search !== '', query => query.where(buildNameSearchCondition(search)))
         .$if(scope === 'managed', query => query.where(isManaged))
-        .$if(teamId !== undefined, query => query.where(isInTeam))
+        .$if(teamId !== undefined, query => query.where(buildTeamMemberCondition(teamId)))
         .$if(cursor !== undefined, query => query.where(followsCursor))
         .orderBy('fullName')
         .orderBy('id')

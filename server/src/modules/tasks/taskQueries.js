@@ -1,5 +1,6 @@
 import { sql } from 'kysely';
 import { buildKeysetFilter, buildKeysetPage } from '../../database/paging.js';
+import { buildTeamMemberCondition } from '../people/conditions.js';
 
 const DUE_ORDER_KEYS = ['sortDate', 'priority', 'createdAt', 'id'];
 
@@ -85,9 +86,8 @@ export function deleteTask(db, taskId) {
 /** True for an active member or the active manager of the team. */
 export async function isAssignable(db, employeeId, teamId) {
     const { rows } = await sql`
-        select 1 from employees, teams
-        where employees.id = ${employeeId} and employees.active and teams.id = ${teamId}
-            and (employees.team_id = teams.id or teams.manager_id = employees.id)
+        select 1 from employees
+        where id = ${employeeId} and active and ${buildTeamMemberCondition(teamId)}
     `.execute(db);
     return rows.length > 0;
 }
