@@ -2,9 +2,9 @@ import { isDeepStrictEqual } from 'node:util';
 import { getEventInterval } from '@noonbell/domain/schedule.js';
 import { runInTransaction } from '../../database/transaction.js';
 import { NotFoundError } from '../../errors.js';
+import { assertTeamVisible, listActorTeamIds } from '../people/teamAccess.js';
 import { announceEventChange } from './announcements.js';
 import * as queries from './eventQueries.js';
-import { listActorTeamIds } from './scope.js';
 
 function buildEventFields(input, timezone) {
     return { title: input.title, allDay: input.allDay, ...getEventInterval(input, timezone) };
@@ -38,9 +38,7 @@ export function updateEvent(rootContext, actor, input) {
 export function createEvent(rootContext, actor, input) {
     return runInTransaction(rootContext, async context => {
         const { id, teamId } = input;
-        if (!(await listActorTeamIds(context.db, actor)).includes(teamId)) {
-            throw new NotFoundError('Team');
-        }
+        assertTeamVisible(await listActorTeamIds(context.db, actor), teamId);
         const event = {
             id,
             teamId,

@@ -1,10 +1,5 @@
-import { NotFoundError } from '../../errors.js';
-import { listActorTeams } from '../people/queries.js';
+import { assertTeamVisible, listActorTeamIds } from '../people/teamAccess.js';
 import { listTeamMembers } from './memberQueries.js';
-
-export async function listActorTeamIds(db, actor) {
-    return (await listActorTeams(db, actor)).map(team => team.id);
-}
 
 /**
  * Returns what a calendar shows: the events of `teamIds`, and the shifts and absences of `members`.
@@ -17,9 +12,7 @@ export async function resolveScope(db, actor, { teamId, search }) {
         const members = [{ id: actor.id, fullName: actor.fullName, canSchedule: isManager }];
         return { teamIds: actorTeamIds, members, employeeIds: [actor.id] };
     }
-    if (!actorTeamIds.includes(teamId)) {
-        throw new NotFoundError('Team');
-    }
+    assertTeamVisible(actorTeamIds, teamId);
     // A direct report in another team would otherwise be on none of the manager's calendars.
     const includesReports = isManager && teamId === actor.teamId;
     const members = await listTeamMembers(db, actor, {

@@ -1,24 +1,16 @@
-import { NotFoundError } from '../../errors.js';
-import { listActorTeams } from '../people/queries.js';
+import { assertTeamVisible, listActorTeamIds } from '../people/teamAccess.js';
 import { listHolidays } from './absences.js';
 import { buildLeavePage } from './paging.js';
 import * as queries from './teamQueries.js';
 
-async function assertTeamVisible(db, actor, teamId) {
-    const teams = await listActorTeams(db, actor);
-    if (!teams.some(team => team.id === teamId)) {
-        throw new NotFoundError('Team');
-    }
-}
-
 export async function listTeamAbsences({ db }, actor, query) {
-    await assertTeamVisible(db, actor, query.teamId);
+    assertTeamVisible(await listActorTeamIds(db, actor), query.teamId);
     const rows = await queries.listTeamAbsences(db, { ...query, limit: query.limit + 1 });
     return buildLeavePage(rows, query.limit);
 }
 
 export async function getAbsenceCounts({ db }, actor, query) {
-    await assertTeamVisible(db, actor, query.teamId);
+    assertTeamVisible(await listActorTeamIds(db, actor), query.teamId);
     const [days, holidays] = await Promise.all([
         queries.countTeamAbsencesByDate(db, query),
         listHolidays(db, actor.companyId, query),

@@ -1,14 +1,13 @@
 import { canViewProject, canViewTask } from '@noonbell/domain/tasks.js';
 import { NotFoundError } from '../../errors.js';
-import { listActorTeams } from '../people/queries.js';
+import { listActorTeamIds } from '../people/teamAccess.js';
 import { findProject } from './projectQueries.js';
 import { findTask } from './taskQueries.js';
 
 /** Returns the actor as the viewer of domain/tasks.js. */
 export async function getViewer(db, actor) {
-    const teams =
-        actor.role === 'manager' ? await listActorTeams(db, actor) : [{ id: actor.teamId }];
-    return { ...actor, teamIds: teams.map(team => team.id) };
+    const teamIds = actor.role === 'manager' ? await listActorTeamIds(db, actor) : [actor.teamId];
+    return { ...actor, teamIds };
 }
 
 export async function getVisibleProject(db, viewer, projectId) {
