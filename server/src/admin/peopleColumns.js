@@ -5,15 +5,17 @@ const HOURS_RANGE_MESSAGE = 'Weekly hours must be from 0 to 168';
 
 export const nameSchema = createTextSchema(120);
 
+export const EMAIL_COLUMN = {
+    key: 'email',
+    header: 'Email',
+    aliases: ['Email address', 'Work email', 'Correo', 'Correo electrónico'],
+    type: 'email',
+    required: true,
+};
+
 /** The columns of the people import and export. The options of `people add` and `edit` share them. */
 export const PEOPLE_COLUMNS = [
-    {
-        key: 'email',
-        header: 'Email',
-        aliases: ['Email address', 'Work email', 'Correo', 'Correo electrónico'],
-        type: 'email',
-        required: true,
-    },
+    EMAIL_COLUMN,
     {
         key: 'fullName',
         header: 'Full name',

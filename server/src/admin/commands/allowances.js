@@ -14,6 +14,7 @@ import {
     resolveLeaveType,
 } from '../leaveLookups.js';
 import { resolvePerson, resolveTeam } from '../lookups.js';
+import { EMAIL_COLUMN } from '../peopleColumns.js';
 import { addExportCommand, addImportCommand } from '../tableCommands.js';
 import { YEAR_COLUMN, createYearOption, resolveYear } from '../yearOption.js';
 
@@ -27,13 +28,7 @@ const DAYS_COLUMN = {
     schema: z.number().min(0, DAYS_MESSAGE).max(366, DAYS_MESSAGE).multipleOf(0.5, DAYS_MESSAGE),
 };
 const IMPORT_COLUMNS = [
-    {
-        key: 'email',
-        header: 'Email',
-        aliases: ['Email address', 'Work email', 'Correo', 'Correo electrónico'],
-        type: 'email',
-        required: true,
-    },
+    EMAIL_COLUMN,
     {
         key: 'leaveTypeName',
         header: 'Leave type',

@@ -1,4 +1,3 @@
-import { createTextSchema } from '@noonbell/domain/schemas/common.js';
 import { Option } from 'commander';
 import { listCompanies } from '../../modules/companies/queries.js';
 import { createCompany, editCompany } from '../../modules/companies/service.js';
@@ -9,6 +8,7 @@ import {
     requireAnyOption,
 } from '../actions.js';
 import { formatWorkWeek, parseCountry, parseTimezone, parseWorkWeek } from '../companyOptions.js';
+import { nameSchema } from '../peopleColumns.js';
 
 const DEFAULT_WORK_WEEK = 'mon-fri';
 const LIST_COLUMNS = [
@@ -19,7 +19,7 @@ const LIST_COLUMNS = [
     { key: 'id', header: 'Id' },
 ];
 
-const parseName = createValueParser({ schema: createTextSchema(120) });
+const parseName = createValueParser({ schema: nameSchema });
 
 const createTimezoneOption = () =>
     new Option('--timezone <zone>', 'such as Europe/Madrid').argParser(parseTimezone);
