@@ -4,10 +4,9 @@ import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 import { showErrorToast, showToast } from '../../utils/toast.js';
 import DiscardGuard from '../common/DiscardGuard.js';
-import FormError from '../common/FormError.js';
 import ScreenLayout from '../common/ScreenLayout.js';
+import SubmitButton from '../common/SubmitButton.js';
 import TimezoneNote from '../common/TimezoneNote.js';
-import Button from '../ui/Button.js';
 import ConfirmDialog from '../ui/ConfirmDialog.js';
 
 /**
@@ -62,16 +61,7 @@ export default function ScheduleFormLayout({
         label: t('common.delete'),
         onPress: confirmDeletion,
     };
-    const footer = (
-        <>
-            <FormError form={form} />
-            <Button
-                label={submitLabel}
-                isLoading={form.formState.isSubmitting}
-                onPress={handleSubmit}
-            />
-        </>
-    );
+    const footer = <SubmitButton form={form} label={submitLabel} onPress={handleSubmit} />;
     return (
         <ScreenLayout actions={deletion ? [deleteAction] : []} footer={footer} {...headerProps}>
             {children}

@@ -1,11 +1,9 @@
 import { groupRenameSchema } from '@noonbell/domain/schemas/chat.js';
 import { useTranslation } from 'react-i18next';
 import { useSchemaForm } from '../../hooks/useSchemaForm.js';
-import DiscardGuard from '../common/DiscardGuard.js';
-import FormError from '../common/FormError.js';
+import FormFooter from '../common/FormFooter.js';
 import FormTextField from '../common/FormTextField.js';
 import ScreenLayout from '../common/ScreenLayout.js';
-import Button from '../ui/Button.js';
 
 /** A screen that asks for a group's name and calls onSubmit({name}). */
 export default function GroupNameForm({
@@ -22,19 +20,7 @@ export default function GroupNameForm({
         onSubmit,
     });
     return (
-        <ScreenLayout
-            title={title}
-            footer={
-                <>
-                    <FormError form={form} />
-                    <Button
-                        label={submitLabel}
-                        isLoading={form.formState.isSubmitting}
-                        onPress={form.submit}
-                    />
-                </>
-            }
-        >
+        <ScreenLayout title={title} footer={<FormFooter form={form} submitLabel={submitLabel} />}>
             <FormTextField
                 form={form}
                 name="name"
@@ -44,7 +30,6 @@ export default function GroupNameForm({
                 onSubmitEditing={form.submit}
             />
             {children}
-            <DiscardGuard form={form} />
         </ScreenLayout>
     );
 }

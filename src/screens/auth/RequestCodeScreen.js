@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useDispatch } from 'react-redux';
 import AuthLayout from '../../components/auth/AuthLayout.js';
 import EmailField from '../../components/auth/EmailField.js';
-import SubmitButton from '../../components/auth/SubmitButton.js';
+import SubmitButton from '../../components/common/SubmitButton.js';
 import Button from '../../components/ui/Button.js';
 import { useSchemaForm } from '../../hooks/useSchemaForm.js';
 import { requestPasswordCode } from '../../store/auth/account.thunks.js';

@@ -6,7 +6,7 @@ import EmailField from '../../components/auth/EmailField.js';
 import OrDivider from '../../components/auth/OrDivider.js';
 import PasswordField from '../../components/auth/PasswordField.js';
 import SsoStatusBanner from '../../components/auth/SsoStatusBanner.js';
-import SubmitButton from '../../components/auth/SubmitButton.js';
+import SubmitButton from '../../components/common/SubmitButton.js';
 import Banner from '../../components/ui/Banner.js';
 import Button from '../../components/ui/Button.js';
 import { useSchemaForm } from '../../hooks/useSchemaForm.js';

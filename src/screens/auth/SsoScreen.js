@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { useDispatch } from 'react-redux';
 import AuthLayout from '../../components/auth/AuthLayout.js';
 import SsoStatusBanner from '../../components/auth/SsoStatusBanner.js';
-import SubmitButton from '../../components/auth/SubmitButton.js';
 import FormTextField from '../../components/common/FormTextField.js';
+import SubmitButton from '../../components/common/SubmitButton.js';
 import { useSchemaForm } from '../../hooks/useSchemaForm.js';
 import { startSso } from '../../store/auth/sso.thunks.js';
 

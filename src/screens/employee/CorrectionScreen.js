@@ -2,13 +2,12 @@ import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import DateTimeField from '../../components/common/DateTimeField.js';
 import DiscardGuard from '../../components/common/DiscardGuard.js';
-import FormError from '../../components/common/FormError.js';
 import FormTextField from '../../components/common/FormTextField.js';
 import QueryView from '../../components/common/QueryView.js';
 import ScreenLayout from '../../components/common/ScreenLayout.js';
+import SubmitButton from '../../components/common/SubmitButton.js';
 import DraftEditor from '../../components/history/DraftEditor.js';
 import Banner from '../../components/ui/Banner.js';
-import Button from '../../components/ui/Button.js';
 import { useCorrectionForm } from '../../hooks/useCorrectionForm.js';
 import { useFormat } from '../../hooks/useFormat.js';
 import { useToday } from '../../hooks/useNow.js';
@@ -20,7 +19,7 @@ export default function CorrectionScreen({ route: { params = {} } }) {
     const today = useToday();
     const { form, draftQuery } = useCorrectionForm(params);
     const { field: dateField } = useController({ control: form.control, name: 'date' });
-    const { isSubmitted, isSubmitting } = form.formState;
+    const { isSubmitted } = form.formState;
     const isDateFixed = Boolean(params.conflicts || params.isClockOutMissing);
 
     function handleDateChange(date) {
@@ -29,15 +28,7 @@ export default function CorrectionScreen({ route: { params = {} } }) {
     }
 
     const footer = (
-        <>
-            <FormError form={form} />
-            <Button
-                label={t('history.form.send')}
-                isDisabled={!draftQuery.data}
-                isLoading={isSubmitting}
-                onPress={form.submit}
-            />
-        </>
+        <SubmitButton form={form} label={t('history.form.send')} isDisabled={!draftQuery.data} />
     );
     return (
         <ScreenLayout

@@ -1,5 +1,5 @@
-import FormError from '../common/FormError.js';
 import Button from '../ui/Button.js';
+import FormError from './FormError.js';
 
 /** The main button of a useSchemaForm form, under the failure of its last submit. */
 export default function SubmitButton({ form, ...buttonProps }) {
