@@ -1,12 +1,9 @@
 import { getIsoWeekday } from '@noonbell/domain/dates.js';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 import { useFormat } from '../../hooks/useFormat.js';
 import { useToday } from '../../hooks/useNow.js';
 import { useProfile } from '../../hooks/useProfile.js';
-import { spacing } from '../../theme/tokens.js';
 import MonthGrid from '../common/MonthGrid.js';
-import AppText from '../ui/AppText.js';
 import AbsenceDay from './AbsenceDay.js';
 import AbsenceMarker from './AbsenceMarker.js';
 
@@ -44,29 +41,17 @@ export default function AbsenceGrid({ month, counts, selectedDate, onMonthChange
         );
     }
 
+    const legend = ['approved', 'pending'].map(status => ({
+        marker: <AbsenceMarker status={status} />,
+        label: t(`leave.filter.${status}`),
+    }));
+
     return (
-        <MonthGrid month={month} onMonthChange={onMonthChange} renderDay={renderDay}>
-            <View aria-hidden style={styles.legend}>
-                {['approved', 'pending'].map(status => (
-                    <View key={status} style={styles.legendItem}>
-                        <AbsenceMarker status={status} />
-                        <AppText variant="caption" color="textSecondary">
-                            {t(`leave.filter.${status}`)}
-                        </AppText>
-                    </View>
-                ))}
-            </View>
-        </MonthGrid>
+        <MonthGrid
+            month={month}
+            onMonthChange={onMonthChange}
+            renderDay={renderDay}
+            legend={legend}
+        />
     );
 }
-
-const styles = StyleSheet.create({
-    legend: {
-        flexDirection: 'row',
-        flexWrap: 'wrap',
-        justifyContent: 'center',
-        columnGap: spacing.lg,
-        padding: spacing.sm,
-    },
-    legendItem: { flexDirection: 'row', alignItems: 'center', gap: 6 },
-});
