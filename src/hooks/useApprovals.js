@@ -1,6 +1,6 @@
 import { correctionsApi } from '../store/history/corrections.api.js';
 import { leaveApi } from '../store/leave/leave.api.js';
-import { combineQueryStates } from '../utils/queries.js';
+import { combineQueryStates } from '../utils/combineQueries.js';
 import { useCachedPages } from './useCachedQuery.js';
 
 /** Returns the items of sources in order. A source that has more to load hides those after it. */

@@ -1,3 +1,12 @@
+/** Returns the {error, isFetching, refetch} of several cached queries that fill one view. */
+export function combineQueryStates(queries) {
+    return {
+        error: queries.find(query => query.error)?.error,
+        isFetching: queries.some(query => query.isFetching),
+        refetch: () => Promise.all(queries.map(query => query.refetch())),
+    };
+}
+
 /**
  * Returns the `query` of a CardList whose header shows parentQuery, such as a project above its
  * tasks. The items appear only with their parent, and a refresh or a failure covers both.
@@ -5,9 +14,7 @@
 export function combineQueries(parentQuery, itemsQuery) {
     return {
         ...itemsQuery,
+        ...combineQueryStates([parentQuery, itemsQuery]),
         data: parentQuery.data && itemsQuery.data,
-        error: parentQuery.error ?? itemsQuery.error,
-        isFetching: parentQuery.isFetching || itemsQuery.isFetching,
-        refetch: () => Promise.all([parentQuery.refetch(), itemsQuery.refetch()]),
     };
 }

@@ -9,7 +9,7 @@ import EmptyMessage from '../../components/ui/EmptyMessage.js';
 import { useCachedPages } from '../../hooks/useCachedQuery.js';
 import { useLeaveSummary } from '../../hooks/useLeaveSummary.js';
 import { leaveApi } from '../../store/leave/leave.api.js';
-import { combineQueryStates } from '../../utils/queries.js';
+import { combineQueries } from '../../utils/combineQueries.js';
 
 const renderRequest = request => <LeaveRequestRow request={request} />;
 
@@ -23,11 +23,7 @@ export default function LeaveScreen({ navigation }) {
     );
     const summary = summaryQuery.data;
     const hasNoLeaveTypes = summary?.leaveTypes.length === 0;
-    const query = {
-        ...combineQueryStates([summaryQuery, requestsQuery]),
-        data: summary && requestsQuery.data,
-        loadMore: requestsQuery.loadMore,
-    };
+    const query = combineQueries(summaryQuery, requestsQuery);
 
     const actions = [
         {

@@ -17,7 +17,7 @@ import { useToday } from '../../hooks/useNow.js';
 import { useProfile } from '../../hooks/useProfile.js';
 import { leaveApi } from '../../store/leave/leave.api.js';
 import { spacing } from '../../theme/tokens.js';
-import { combineQueryStates } from '../../utils/queries.js';
+import { combineQueryStates } from '../../utils/combineQueries.js';
 
 const renderAbsence = absence => <AbsenceRow absence={absence} />;
 
