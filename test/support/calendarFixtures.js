@@ -37,12 +37,3 @@ export function listStoredShifts(context, employee) {
         .orderBy('startAt')
         .execute();
 }
-
-export function listStoredNotifications(context, employee) {
-    return context.db
-        .selectFrom('notifications')
-        .select(['kind', 'params'])
-        .where('employeeId', '=', employee.id)
-        .orderBy('kind')
-        .execute();
-}

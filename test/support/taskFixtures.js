@@ -34,16 +34,6 @@ export async function createProjectFixture(context) {
     return { ...fixture, creator, otherTeam, otherManager, outsider, project, addTask };
 }
 
-/** Returns the kinds of the notifications that person has received. */
-export async function listNotificationKinds(context, person) {
-    const rows = await context.db
-        .selectFrom('notifications')
-        .select('kind')
-        .where('employeeId', '=', person.id)
-        .execute();
-    return rows.map(row => row.kind);
-}
-
 /** Follows the cursors of a paged path, two items at a time, and returns every item. */
 export async function fetchAllItems(server, person, path, params = {}) {
     const query = new URLSearchParams({ ...params, limit: 2 });

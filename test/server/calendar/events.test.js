@@ -1,8 +1,8 @@
 import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { beforeEach, test } from 'node:test';
-import { listStoredNotifications } from '../../support/calendarFixtures.js';
 import { createCompany } from '../../support/fixtures.js';
+import { listNotificationKinds } from '../../support/notificationFixtures.js';
 import { setUpTestServer } from '../../support/server.js';
 
 const WEEK_QUERY = 'startDate=2027-02-08&endDate=2027-02-14';
@@ -31,10 +31,6 @@ const postEvent = overrides =>
 async function listTitles(person = people.employee) {
     const { body } = await server.request(person, `GET /calendar/agenda?${WEEK_QUERY}`);
     return body.events.map(event => event.title);
-}
-
-async function listNotificationKinds(employee = people.employee) {
-    return (await listStoredNotifications(server.context, employee)).map(({ kind }) => kind);
 }
 
 test("an event's times are wall-clock times of the company", async () => {
@@ -71,8 +67,8 @@ test('an all-day event of several days counts on exactly its dates', async () =>
 test('a repeated request notifies the team once and the manager never', async () => {
     await Promise.all([postEvent(), postEvent()]);
 
-    assert.deepEqual(await listNotificationKinds(), ['event_added']);
-    assert.deepEqual(await listNotificationKinds(people.manager), []);
+    assert.deepEqual(await listNotificationKinds(server.context, people.employee), ['event_added']);
+    assert.deepEqual(await listNotificationKinds(server.context, people.manager), []);
 });
 
 test('a retry with a new title keeps one event with that title', async () => {
@@ -92,7 +88,10 @@ test('a change is stored and announced', async () => {
     });
 
     assert.deepEqual(await listTitles(), ['Review']);
-    assert.deepEqual(await listNotificationKinds(), ['event_added', 'event_changed']);
+    assert.deepEqual(await listNotificationKinds(server.context, people.employee), [
+        'event_added',
+        'event_changed',
+    ]);
 });
 
 test('a deletion is stored and announced', async () => {
@@ -101,7 +100,10 @@ test('a deletion is stored and announced', async () => {
     await server.request(people.manager, `DELETE /calendar-events/${input.id}`);
 
     assert.deepEqual(await listTitles(), []);
-    assert.deepEqual(await listNotificationKinds(), ['event_added', 'event_removed']);
+    assert.deepEqual(await listNotificationKinds(server.context, people.employee), [
+        'event_added',
+        'event_removed',
+    ]);
 });
 
 for (const [field, value] of [

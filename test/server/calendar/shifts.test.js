@@ -1,13 +1,9 @@
 import assert from 'node:assert/strict';
 import { beforeEach, describe, test } from 'node:test';
 import { listDates } from '@noonbell/domain/dates.js';
-import {
-    insertAbsence,
-    insertShift,
-    listStoredNotifications,
-    listStoredShifts,
-} from '../../support/calendarFixtures.js';
+import { insertAbsence, insertShift, listStoredShifts } from '../../support/calendarFixtures.js';
 import { createCompany, createEmployee, updateEmployee } from '../../support/fixtures.js';
+import { listStoredNotifications } from '../../support/notificationFixtures.js';
 import { setUpTestServer } from '../../support/server.js';
 
 const MONDAY = '2027-02-08';

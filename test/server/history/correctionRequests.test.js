@@ -8,6 +8,7 @@ import {
     updateEmployee,
 } from '../../support/fixtures.js';
 import { createHistoryClient } from '../../support/historyClient.js';
+import { listNotificationKinds } from '../../support/notificationFixtures.js';
 import { setUpTestServer } from '../../support/server.js';
 
 const DATE = '2027-02-01';
@@ -38,20 +39,13 @@ async function listAwaitingIds(person) {
     return items.map(item => item.id);
 }
 
-async function listNotificationKinds(person) {
-    const rows = await server.db
-        .selectFrom('notifications')
-        .select('kind')
-        .where('employeeId', '=', person.id)
-        .execute();
-    return rows.map(row => row.kind);
-}
-
 test('a request sent twice is stored and announced once', async () => {
     const reply = await requestCorrection(employee, DATE, PROPOSAL, { id: correction.id });
 
     assert.deepEqual(reply.body, correction);
-    assert.deepEqual(await listNotificationKinds(manager), ['correction_requested']);
+    assert.deepEqual(await listNotificationKinds(server.context, manager), [
+        'correction_requested',
+    ]);
 });
 
 test("the id of someone else's request is refused", async () => {
@@ -148,7 +142,9 @@ test('an approval sent three times at once is applied and announced once', async
     await Promise.all([1, 2, 3].map(() => decideCorrection(manager, correction, 'approved')));
 
     assert.equal(await countStoredEvents(), 2);
-    assert.deepEqual(await listNotificationKinds(employee), ['correction_approved']);
+    assert.deepEqual(await listNotificationKinds(server.context, employee), [
+        'correction_approved',
+    ]);
 });
 
 test('of a simultaneous approval, rejection and withdrawal, one succeeds', async () => {

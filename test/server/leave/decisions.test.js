@@ -1,13 +1,14 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { createEmployee, createTeam, updateEmployee } from '../../support/fixtures.js';
+import { listNotificationKinds } from '../../support/notificationFixtures.js';
 import { buildSingleDate, getOutcome, setUpLeaveScenario } from './scenario.js';
 
 const APPROVAL = { status: 'approved' };
 const REJECTION = { status: 'rejected', reason: 'We are fully booked' };
 
 const { server, scenario } = setUpLeaveScenario();
-const { insertRequest, getRequest, postDecision, listNotificationKinds } = scenario;
+const { insertRequest, getRequest, postDecision } = scenario;
 
 async function listApprovals(manager = scenario.manager) {
     return (await server.request(manager, 'GET /leave-approvals')).body.items;
@@ -26,7 +27,9 @@ test('approving moves the days from pending to used and notifies the employee', 
 
     const { usedDays, pendingDays } = await scenario.getBalance();
     assert.deepEqual([usedDays, pendingDays], [5, 0]);
-    assert.deepEqual(await listNotificationKinds(scenario.employee), ['leave_approved']);
+    assert.deepEqual(await listNotificationKinds(server.context, scenario.employee), [
+        'leave_approved',
+    ]);
 });
 
 test('the employee sees who rejected the request and why', async () => {
@@ -59,7 +62,9 @@ test('an approval sent again succeeds and notifies once', async () => {
     await postDecision(request, APPROVAL);
 
     assert.equal((await postDecision(request, APPROVAL)).status, 200);
-    assert.deepEqual(await listNotificationKinds(scenario.employee), ['leave_approved']);
+    assert.deepEqual(await listNotificationKinds(server.context, scenario.employee), [
+        'leave_approved',
+    ]);
 });
 
 test('a cancelled request cannot be approved', async () => {

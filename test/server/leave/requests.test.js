@@ -5,6 +5,7 @@ import { listDates } from '@noonbell/domain/dates.js';
 import { insertRow } from '../../../dev/server/records.js';
 import { createCompany } from '../../support/fixtures.js';
 import { addHoliday, createLeaveType } from '../../support/leaveFixtures.js';
+import { listNotificationKinds } from '../../support/notificationFixtures.js';
 import { buildSingleDate, getOutcome, setUpLeaveScenario } from './scenario.js';
 
 const NEW_YEAR_PERIOD = { startDate: '2027-12-29', endDate: '2028-01-04' };
@@ -140,7 +141,9 @@ test('a request sent again is stored and notified once', async () => {
 
     assert.deepEqual(listStatuses(replies), [200, 200]);
     assert.equal((await getBalance()).pendingDays, 5);
-    assert.deepEqual(await scenario.listNotificationKinds(scenario.manager), ['leave_requested']);
+    assert.deepEqual(await listNotificationKinds(server.context, scenario.manager), [
+        'leave_requested',
+    ]);
 });
 
 test('an id sent again with other values is refused', async () => {
@@ -198,7 +201,9 @@ test('a cancellation sent again succeeds and notifies the approver once', async 
     await postCancellation(request);
 
     assert.equal((await postCancellation(request)).status, 200);
-    assert.deepEqual(await scenario.listNotificationKinds(scenario.manager), ['leave_cancelled']);
+    assert.deepEqual(await listNotificationKinds(server.context, scenario.manager), [
+        'leave_cancelled',
+    ]);
 });
 
 test("the approver cannot cancel an employee's request", async () => {

@@ -44,14 +44,6 @@ export function setUpLeaveScenario() {
             const { body } = await server.request(scenario.employee, 'GET /leave-summary');
             return findLeaveBalance(body.balances, scenario.vacation.id, year);
         },
-        async listNotificationKinds(person) {
-            const rows = await server.db
-                .selectFrom('notifications')
-                .select('kind')
-                .where('employeeId', '=', person.id)
-                .execute();
-            return rows.map(row => row.kind);
-        },
     };
 
     beforeEach(async () => {

@@ -2,12 +2,9 @@ import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { test } from 'node:test';
 import { updateEmployee } from '../../support/fixtures.js';
+import { listNotificationKinds } from '../../support/notificationFixtures.js';
 import { setUpTestServer } from '../../support/server.js';
-import {
-    createProjectFixture,
-    fetchAllItems,
-    listNotificationKinds,
-} from '../../support/taskFixtures.js';
+import { createProjectFixture, fetchAllItems } from '../../support/taskFixtures.js';
 
 const server = setUpTestServer();
 
