@@ -1,18 +1,16 @@
 import { getAvailability } from '@noonbell/domain/schedule.js';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 import { useCachedPages } from '../../hooks/useCachedQuery.js';
 import { useDebouncedValue } from '../../hooks/useDebouncedValue.js';
 import { useFormat } from '../../hooks/useFormat.js';
 import { calendarApi } from '../../store/calendar/calendar.api.js';
-import { spacing } from '../../theme/tokens.js';
 import CardList from '../common/CardList.js';
+import PeopleSearchField from '../common/PeopleSearchField.js';
 import Avatar from '../ui/Avatar.js';
 import BottomSheet from '../ui/BottomSheet.js';
 import EmptyMessage from '../ui/EmptyMessage.js';
 import ListRow from '../ui/ListRow.js';
-import SearchField from '../ui/SearchField.js';
 import StatusPill from '../ui/StatusPill.js';
 import { AVAILABILITY_TONES } from './calendarAppearance.js';
 import { renderMemberSheet } from './renderMemberSheet.js';
@@ -55,12 +53,7 @@ export default function TeamAvailabilitySheet({ queryArgs, day, onClose }) {
     }
     return (
         <BottomSheet isFullHeight title={formatDateLabel(day.date, 'long')} onClose={onClose}>
-            <SearchField
-                placeholder={t('common.people.search')}
-                value={searchText}
-                onChangeText={setSearchText}
-                style={styles.search}
-            />
+            <PeopleSearchField value={searchText} onChangeText={setSearchText} />
             <CardList
                 query={query}
                 renderItem={renderMember}
@@ -74,7 +67,3 @@ export default function TeamAvailabilitySheet({ queryArgs, day, onClose }) {
         </BottomSheet>
     );
 }
-
-const styles = StyleSheet.create({
-    search: { marginHorizontal: spacing.lg },
-});

@@ -1,16 +1,14 @@
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 import { useCachedPages } from '../../hooks/useCachedQuery.js';
 import { useDebouncedValue } from '../../hooks/useDebouncedValue.js';
 import { peopleApi } from '../../store/people/people.api.js';
-import { spacing } from '../../theme/tokens.js';
 import Avatar from '../ui/Avatar.js';
 import EmptyMessage from '../ui/EmptyMessage.js';
 import Icon from '../ui/Icon.js';
 import ListRow from '../ui/ListRow.js';
-import SearchField from '../ui/SearchField.js';
 import CardList from './CardList.js';
+import PeopleSearchField from './PeopleSearchField.js';
 
 const MIN_VISIBLE_COUNT = 20;
 
@@ -53,12 +51,7 @@ export default function PeopleList({ filter, selectedIds, hiddenIds = [], onTogg
 
     return (
         <>
-            <SearchField
-                placeholder={t('common.people.search')}
-                value={searchText}
-                onChangeText={setSearchText}
-                style={styles.search}
-            />
+            <PeopleSearchField value={searchText} onChangeText={setSearchText} />
             <CardList
                 query={query}
                 items={people}
@@ -76,7 +69,3 @@ export default function PeopleList({ filter, selectedIds, hiddenIds = [], onTogg
         </>
     );
 }
-
-const styles = StyleSheet.create({
-    search: { marginHorizontal: spacing.lg },
-});

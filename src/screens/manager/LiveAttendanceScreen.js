@@ -5,10 +5,10 @@ import AttendanceRow from '../../components/attendance/AttendanceRow.js';
 import { filterRows } from '../../components/attendance/attendanceStatuses.js';
 import AttendanceSummary from '../../components/attendance/AttendanceSummary.js';
 import CardList from '../../components/common/CardList.js';
+import PeopleSearchField from '../../components/common/PeopleSearchField.js';
 import ScreenLayout from '../../components/common/ScreenLayout.js';
 import TimezoneNote from '../../components/common/TimezoneNote.js';
 import EmptyMessage from '../../components/ui/EmptyMessage.js';
-import SearchField from '../../components/ui/SearchField.js';
 import { useAttendance } from '../../hooks/useAttendance.js';
 import { useFormat } from '../../hooks/useFormat.js';
 import { spacing } from '../../theme/tokens.js';
@@ -65,9 +65,8 @@ export default function LiveAttendanceScreen() {
             isScrollable={false}
         >
             {isSearching && (
-                <SearchField
+                <PeopleSearchField
                     autoFocus
-                    placeholder={t('common.people.search')}
                     value={searchText}
                     onChangeText={setSearchText}
                     style={styles.search}
@@ -96,5 +95,5 @@ export default function LiveAttendanceScreen() {
 }
 
 const styles = StyleSheet.create({
-    search: { marginHorizontal: spacing.lg, marginTop: spacing.md },
+    search: { marginTop: spacing.md },
 });
