@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import LeaveDecisionControls from '../../components/approvals/LeaveDecisionControls.js';
 import QueryView from '../../components/common/QueryView.js';
 import ScreenLayout from '../../components/common/ScreenLayout.js';
-import CancelRequestButton from '../../components/leave/CancelRequestButton.js';
+import CancelLeaveButton from '../../components/leave/CancelLeaveButton.js';
 import LeaveRequestDetails from '../../components/leave/LeaveRequestDetails.js';
 import { useCachedQuery } from '../../hooks/useCachedQuery.js';
 import { useToday } from '../../hooks/useNow.js';
@@ -19,7 +19,7 @@ export default function LeaveRequestDetailScreen({ route }) {
     // The server shows a request only to its requester and its approver.
     function renderActions(request) {
         if (request.employeeId === employee.id) {
-            return canCancelLeave(request, today) && <CancelRequestButton request={request} />;
+            return canCancelLeave(request, today) && <CancelLeaveButton request={request} />;
         }
         return request.status === 'pending' && <LeaveDecisionControls request={request} />;
     }
