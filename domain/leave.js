@@ -22,11 +22,6 @@ export function sumLeaveDays({ startDate, endDate, startHalf, endHalf }, counted
     return countedDates.length - startDeduction - endDeduction;
 }
 
-/** request is a period with workWeek and holidays. */
-export function countLeaveDays(request) {
-    return sumLeaveDays(request, listCountedDates(request));
-}
-
 export function getYear(date) {
     return Number(date.slice(0, 4));
 }

@@ -59,7 +59,7 @@ const groupShape = {
     people: z.array(personNameSchema).describe('The first few, starting with the caller.'),
 };
 
-export const shiftSchema = intervalSchema.extend({
+const shiftSchema = intervalSchema.extend({
     id: z.string(),
     employeeId: z.string(),
     label: z.string(),

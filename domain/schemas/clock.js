@@ -2,8 +2,8 @@ import { z } from 'zod';
 import { CLOCK_EVENT_TYPES, CONFLICT_REASONS } from '../clock.js';
 import { defineRule, idSchema, instantSchema } from './common.js';
 
-export const LOCATION_FIX_STATUSES = ['precise', 'approximate', 'mocked'];
-export const NO_LOCATION_STATUSES = ['denied', 'disabled', 'timeout', 'interrupted', 'unavailable'];
+const LOCATION_FIX_STATUSES = ['precise', 'approximate', 'mocked'];
+const NO_LOCATION_STATUSES = ['denied', 'disabled', 'timeout', 'interrupted', 'unavailable'];
 
 const locationStatusSchema = z.enum([...LOCATION_FIX_STATUSES, ...NO_LOCATION_STATUSES]);
 

@@ -3,7 +3,7 @@ import { LANGUAGES } from '../languages.js';
 import { createOptionalTextSchema, idSchema } from './common.js';
 import { idPageQuerySchema } from './paging.js';
 
-export const ROLES = ['employee', 'manager'];
+const ROLES = ['employee', 'manager'];
 
 export const profileSchema = z.object({
     account: z.object({ id: z.string(), email: z.string(), signInMethod: z.string() }),

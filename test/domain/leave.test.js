@@ -8,9 +8,9 @@ import {
 import { addDays } from '@noonbell/domain/dates.js';
 import {
     canCancelLeave,
-    countLeaveDays,
     listCountedDates,
     listYearCharges,
+    sumLeaveDays,
 } from '@noonbell/domain/leave.js';
 import fc from 'fast-check';
 
@@ -31,6 +31,8 @@ const periodAroundNewYear = fc
         const startDate = addDays('2026-12-26', offset);
         return { startDate, endDate: addDays(startDate, length), ...flags };
     });
+
+const countLeaveDays = request => sumLeaveDays(request, listCountedDates(request));
 
 for (const [description, overrides, expectedDays] of [
     ['Monday to Friday', {}, 5],

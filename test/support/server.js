@@ -8,7 +8,7 @@ import { createTestEnvironment } from './environment.js';
 import { connectSocket } from './sockets.js';
 
 /** Follows the system time until `set` or `advance` freezes it. */
-export function createTestClock() {
+function createTestClock() {
     let frozenMs = null;
     const now = () => new Date(frozenMs ?? Date.now());
     return {

@@ -1,7 +1,7 @@
 // Every function reaches all server processes and, inside a transaction, waits for the commit.
 
 /** Calls operation with the Socket.IO broadcast operator of rooms. */
-export function applyToRooms(context, rooms, operation) {
+function applyToRooms(context, rooms, operation) {
     // Socket.IO treats an empty room list as "every socket".
     if (rooms.length > 0) {
         context.afterCommit(() => operation(context.realtime.io.to(rooms)));

@@ -11,7 +11,7 @@ import { createLeaveType } from '../../support/leaveFixtures.js';
 import { SAMPLE_PDF } from '../../support/sampleFiles.js';
 
 export const NOW = '2027-02-03T09:00:00.000Z';
-export const PRIVATE_TEXT = 'Private text';
+const PRIVATE_TEXT = 'Private text';
 export const TEAM_TEXT = 'Team text';
 const LATITUDE = 41.38517;
 

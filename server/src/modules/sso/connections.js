@@ -12,7 +12,7 @@ const DISCOVERY_PATH_PATTERN = /\/\.well-known\/openid-configuration$/;
 const ISSUER_PATTERN = /^(https:\/\/[^/?#@]+|http:\/\/127\.0\.0\.1:\d+)(\/[^?#]*)?$/;
 const ISSUER_MESSAGE = 'Must be an https URL without a query, such as https://login.example.com';
 
-export const ssoConnectionSchema = z.object({
+const ssoConnectionSchema = z.object({
     issuer: z
         .url({ error: ISSUER_MESSAGE, abort: true })
         .max(500)
