@@ -4,11 +4,11 @@ import { createProjectFixture } from '../support/taskFixtures.js';
 import { expect, test } from './harness.js';
 
 const openTasksTab = page => page.getByRole('tab', { name: 'Tasks' }).click();
-const selectOption = (page, name) => page.getByRole('radio', { name, exact: true }).click();
+const clickRadio = (page, name) => page.getByRole('radio', { name, exact: true }).click();
 
-async function openProject(page) {
+async function openProjectDetail(page) {
     await openTasksTab(page);
-    await selectOption(page, 'Projects');
+    await clickRadio(page, 'Projects');
     await getButton(page, /Lobby refresh/).click();
     return page;
 }
@@ -16,7 +16,7 @@ async function openProject(page) {
 test('Check 10: Task progress', async ({ server, openApp }) => {
     const { employee, addTask } = await createProjectFixture(server.context);
     await Promise.all(['Paint', 'Lights', 'Plants', 'Signs'].map(title => addTask({ title })));
-    const page = await openProject(await openApp(employee));
+    const page = await openProjectDetail(await openApp(employee));
     await expect(getText(page, '0%')).toBeVisible();
 
     await page.getByRole('checkbox', { name: 'Done: Paint' }).click();
@@ -32,7 +32,7 @@ test("progress per assignee follows a change on the assignee's phone", async ({
 }) => {
     const { manager, employee, addTask } = await createProjectFixture(server.context);
     await Promise.all([addTask(), addTask({ assigneeId: null })]);
-    const managerPage = await openProject(await openApp(manager));
+    const managerPage = await openProjectDetail(await openApp(manager));
     await getButton(managerPage, 'By person').click();
     const employeePage = await openApp(employee);
 
@@ -48,7 +48,7 @@ test("a task in a new project reaches its assignee's list", async ({ server, ope
     await openTasksTab(employeePage);
     const page = await openApp(manager);
     await openTasksTab(page);
-    await selectOption(page, 'Projects');
+    await clickRadio(page, 'Projects');
 
     await getButton(page, 'Create a project').click();
     await page.getByRole('textbox', { name: 'Name' }).fill('Terrace');
@@ -72,11 +72,11 @@ test('two people who edit different fields of a task both keep their change', as
     await addTask();
     const pages = [await openApp(manager), await openApp(creator)];
     for (const page of pages) {
-        await getButton(await openProject(page), /Order key cards/).click();
+        await getButton(await openProjectDetail(page), /Order key cards/).click();
         await getButton(page, 'Edit task').click();
     }
 
-    await selectOption(pages[0], 'High');
+    await clickRadio(pages[0], 'High');
     await pages[1].getByRole('textbox', { name: 'Title' }).fill('Order 200 key cards');
     for (const page of pages) {
         await getButton(page, 'Save changes').click();
@@ -92,7 +92,7 @@ test('scrolling a project loads the tasks beyond its first page', async ({ serve
     const { manager, addTask } = await createProjectFixture(server.context);
     await Promise.all(Array.from({ length: 120 }, () => addTask()));
     await addTask({ title: 'The last task', status: 'done' });
-    const page = await openProject(await openApp(manager));
+    const page = await openProjectDetail(await openApp(manager));
     await page.getByRole('checkbox').first().hover();
 
     await expect(async () => {

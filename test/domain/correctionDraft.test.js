@@ -22,7 +22,7 @@ const OPTIONS = {
     maxOpenMs: MAX_PERIOD_MS,
 };
 
-const parseDay = text => parseEvents(DATE, text);
+const parseDayEvents = text => parseEvents(DATE, text);
 
 /** Builds the draft of sources, sets `times` ({clockIn?, clockOut?}) and returns its events. */
 function proposeEvents({ recordedEvents = [], ...sources }, times = {}, overrides = {}) {
@@ -69,15 +69,15 @@ test('an unedited draft gives back the recorded events exactly', () => {
 test('a time before the clock-in is on the next day', () => {
     const events = proposeEvents({}, { clockIn: { time: '18:30' }, clockOut: { time: '07:10' } });
 
-    assert.deepEqual(events, parseDay('in 18:30, out 2027-02-02 07:10'));
+    assert.deepEqual(events, parseDayEvents('in 18:30, out 2027-02-02 07:10'));
 });
 
 test('a typed time in the minute of the previous event does not precede it', () => {
-    const recordedEvents = parseDay('in 09:00, break_start 16:30, break_end 17:00:40');
+    const recordedEvents = parseDayEvents('in 09:00, break_start 16:30, break_end 17:00:40');
 
     const events = proposeEvents({ recordedEvents }, { clockOut: { time: '17:00' } });
 
-    assert.deepEqual(events, [...recordedEvents, ...parseDay('out 17:00:40')]);
+    assert.deepEqual(events, [...recordedEvents, ...parseDayEvents('out 17:00:40')]);
 });
 
 for (const [isSecondOccurrence, expectedAt] of [
@@ -97,19 +97,21 @@ for (const [isSecondOccurrence, expectedAt] of [
 }
 
 test('a break added last is placed in time order', () => {
-    const recordedEvents = parseDay('in 09:00, break_start 13:00, break_end 13:30, out 17:00');
+    const recordedEvents = parseDayEvents(
+        'in 09:00, break_start 13:00, break_end 13:30, out 17:00',
+    );
     const draft = createDraft({ recordedEvents }, OPTIONS.timezone);
     const { start, end } = createEmptyBreak();
     draft[0].breaks.push({ start: { ...start, time: '11:00' }, end: { ...end, time: '11:10' } });
 
     const events = listDraftEvents(resolveDraft(draft, OPTIONS), recordedEvents);
 
-    assert.deepEqual(events.slice(1, 3), parseDay('break_start 11:00, break_end 11:10'));
+    assert.deepEqual(events.slice(1, 3), parseDayEvents('break_start 11:00, break_end 11:10'));
 });
 
 test('only a period that can still be running is complete without a clock-out', () => {
     const isComplete = text => {
-        const draft = createDraft({ recordedEvents: parseDay(text) }, OPTIONS.timezone);
+        const draft = createDraft({ recordedEvents: parseDayEvents(text) }, OPTIONS.timezone);
         return isDraftComplete(resolveDraft(draft, OPTIONS));
     };
 
@@ -117,17 +119,20 @@ test('only a period that can still be running is complete without a clock-out', 
 });
 
 test('a refused action takes the place of the recorded event that it competes with', () => {
-    const recordedEvents = parseDay('in 09:05, out 12:00');
-    const conflicts = parseDay('in 08:55, break_start 13:00, out 13:30');
+    const recordedEvents = parseDayEvents('in 09:05, out 12:00');
+    const conflicts = parseDayEvents('in 08:55, break_start 13:00, out 13:30');
 
     const events = proposeEvents({ recordedEvents, conflicts });
 
-    assert.deepEqual(events, parseDay('in 08:55, break_start 13:00, break_end 13:30, out 13:30'));
+    assert.deepEqual(
+        events,
+        parseDayEvents('in 08:55, break_start 13:00, break_end 13:30, out 13:30'),
+    );
 });
 
 test('a refused period is added beside the recorded one', () => {
-    const recordedEvents = parseDay('in 14:00, out 18:00');
-    const conflicts = parseDay('in 06:00, out 08:00');
+    const recordedEvents = parseDayEvents('in 14:00, out 18:00');
+    const conflicts = parseDayEvents('in 06:00, out 08:00');
 
     assert.deepEqual(proposeEvents({ recordedEvents, conflicts }), [
         ...conflicts,
@@ -137,14 +142,14 @@ test('a refused period is added beside the recorded one', () => {
 
 test('the draft of an outdated request has its changes and the events recorded since', () => {
     const pendingCorrection = {
-        recordedEvents: parseDay('in 10:00'),
-        proposedEvents: parseDay('in 09:00'),
+        recordedEvents: parseDayEvents('in 10:00'),
+        proposedEvents: parseDayEvents('in 09:00'),
     };
 
     const events = proposeEvents({
-        recordedEvents: parseDay('in 10:00, out 17:00:25'),
+        recordedEvents: parseDayEvents('in 10:00, out 17:00:25'),
         pendingCorrection,
     });
 
-    assert.deepEqual(events, parseDay('in 09:00, out 17:00:25'));
+    assert.deepEqual(events, parseDayEvents('in 09:00, out 17:00:25'));
 });

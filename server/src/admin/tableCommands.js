@@ -65,7 +65,7 @@ export function addImportCommand(parent, { description, columns, uniqueKeys, app
  * `buildSheets({context, company, options, output})` returns the sheets of writeTable.
  */
 export function addExportCommand(parent, { description, buildSheets }) {
-    async function runExport(invocation, file) {
+    async function exportTable(invocation, file) {
         const { options, output, resolvePath } = invocation;
         // Refuses an unsupported extension before the queries run.
         getTableFormat(file);
@@ -81,5 +81,5 @@ export function addExportCommand(parent, { description, buildSheets }) {
         .description(description)
         .argument('<file>', 'the .csv or .xlsx file to write')
         .option('--overwrite', 'replace the file if it exists')
-        .action(createCompanyAction(runExport));
+        .action(createCompanyAction(exportTable));
 }

@@ -2,7 +2,7 @@ import { useCallback, useEffect, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useToday } from '../../hooks/useNow.js';
 import CardList from '../common/CardList.js';
-import TaskRow from './TaskRow.js';
+import TaskListRow from './TaskListRow.js';
 
 const REORDER_DELAY_MS = 1000;
 
@@ -48,7 +48,12 @@ export default function TaskList({
     }, [tasks, getSectionKey, today, t]);
 
     const renderTask = task => (
-        <TaskRow task={task} today={today} isInProject={isInProject} onStatusChange={freezeOrder} />
+        <TaskListRow
+            task={task}
+            today={today}
+            isInProject={isInProject}
+            onStatusChange={freezeOrder}
+        />
     );
     return <CardList query={query} items={items} renderItem={renderTask} {...listProps} />;
 }

@@ -34,7 +34,7 @@ export default function TaskSummary({ task }) {
         label: t(`tasks.statuses.${value}`),
     }));
     const createdDate = formatDate(toZonedDate(task.createdAt, timezone), 'dayMonthYearShort');
-    const openProject = () =>
+    const openProjectDetail = () =>
         navigation.navigate('ProjectDetail', { id: task.projectId }, { pop: true });
     return (
         <>
@@ -95,7 +95,7 @@ export default function TaskSummary({ task }) {
                     }
                     title={projectName}
                     subtitle={t('tasks.project')}
-                    onPress={canOpenProject ? openProject : undefined}
+                    onPress={canOpenProject ? openProjectDetail : undefined}
                 />
             </ListGroup>
         </>

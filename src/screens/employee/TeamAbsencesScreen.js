@@ -5,7 +5,7 @@ import { StyleSheet } from 'react-native';
 import CardList from '../../components/common/CardList.js';
 import ScreenLayout from '../../components/common/ScreenLayout.js';
 import AbsenceGrid from '../../components/leave/AbsenceGrid.js';
-import AbsenceRow from '../../components/leave/AbsenceRow.js';
+import TeamAbsenceRow from '../../components/leave/TeamAbsenceRow.js';
 import Banner from '../../components/ui/Banner.js';
 import Button from '../../components/ui/Button.js';
 import ChipGroup from '../../components/ui/ChipGroup.js';
@@ -19,7 +19,7 @@ import { leaveApi } from '../../store/leave/leave.api.js';
 import { spacing } from '../../theme/tokens.js';
 import { combineQueryStates } from '../../utils/combineQueries.js';
 
-const renderAbsence = absence => <AbsenceRow absence={absence} />;
+const renderAbsence = absence => <TeamAbsenceRow absence={absence} />;
 
 export default function TeamAbsencesScreen() {
     const { t } = useTranslation();

@@ -39,7 +39,7 @@ async function renderManagerHome(people) {
     return renderApp({ services, user: services.api.users.manager });
 }
 
-async function renderAttendance(people) {
+async function openLiveAttendance(people) {
     const services = await renderManagerHome(people);
     await pressControl(/^Live attendance/);
     return services;
@@ -68,13 +68,13 @@ test('Home counts who is working and who is late', async () => {
 });
 
 test('a row shows the state, the clock-in time and the worked time', async () => {
-    await renderAttendance([buildPerson('Ana Gil', { events: [buildClockIn('08:15')] })]);
+    await openLiveAttendance([buildPerson('Ana Gil', { events: [buildClockIn('08:15')] })]);
 
     expect(getRow('Ana Gil')).toHaveTextContent(/In 08:15 · 1h 45Working$/);
 });
 
 test('one clock event renders one row and sends no request', async () => {
-    const services = await renderAttendance(
+    const services = await openLiveAttendance(
         Array.from({ length: 2000 }, (_, index) => buildPerson(`Person ${index}`)),
     );
     // Every render of a row calls describeAttendance once.
@@ -88,7 +88,7 @@ test('one clock event renders one row and sends no request', async () => {
 });
 
 test('an event that arrives during a fetch is kept when the older reply arrives', async () => {
-    const services = await renderAttendance([buildPerson('Ana Gil')]);
+    const services = await openLiveAttendance([buildPerson('Ana Gil')]);
     services.api.injectFault('GET /attendance', { delayMs: 2 * SECOND_MS });
     act(() => services.realtime.emit('data:changed', { tags: ['Attendance'] }));
 
@@ -99,7 +99,7 @@ test('an event that arrives during a fetch is kept when the older reply arrives'
 });
 
 test('an event with an older revision is ignored', async () => {
-    const services = await renderAttendance([buildPerson('Ana Gil')]);
+    const services = await openLiveAttendance([buildPerson('Ana Gil')]);
     const events = [buildClockIn('09:00'), { type: 'break_start', at: getInstant('10:00') }];
 
     await emitTimeline(services, 'Ana Gil', { revision: 2, events });
@@ -109,7 +109,7 @@ test('an event with an older revision is ignored', async () => {
 });
 
 test('the late flag appears by itself 10 minutes after the shift starts', async () => {
-    await renderAttendance([buildPerson('Ana Gil', { shifts: [buildShift('10:00')] })]);
+    await openLiveAttendance([buildPerson('Ana Gil', { shifts: [buildShift('10:00')] })]);
     await setTime(getInstant('10:09:55'));
     expect(getRow('Ana Gil')).toHaveTextContent(/Off$/);
 
@@ -119,7 +119,7 @@ test('the late flag appears by itself 10 minutes after the shift starts', async 
 });
 
 test('nobody becomes late while the phone is offline', async () => {
-    const { api, lifecycle } = await renderAttendance([
+    const { api, lifecycle } = await openLiveAttendance([
         buildPerson('Ana Gil', { shifts: [buildShift('10:00')] }),
     ]);
     api.isOffline = true;
@@ -133,7 +133,7 @@ test('nobody becomes late while the phone is offline', async () => {
 
 test("after midnight, the new day's shifts are loaded", async () => {
     const person = buildPerson('Ana Gil');
-    await renderAttendance([person]);
+    await openLiveAttendance([person]);
     person.shifts = [buildShift('07:00', '2027-02-04')];
 
     await setTime(getInstant('00:00', '2027-02-04'));
@@ -143,7 +143,7 @@ test("after midnight, the new day's shifts are loaded", async () => {
 
 test('the Late filter keeps a person who clocked in late', async () => {
     const shifts = [buildShift('09:00')];
-    await renderAttendance([
+    await openLiveAttendance([
         buildPerson('Ana Gil', { shifts, events: [buildClockIn('09:00')] }),
         buildPerson('Ben Ito', { shifts, events: [buildClockIn('09:25')] }),
     ]);
@@ -155,7 +155,7 @@ test('the Late filter keeps a person who clocked in late', async () => {
 });
 
 test('search ignores case and accents', async () => {
-    await renderAttendance([buildPerson('Ana Gil'), buildPerson('Inés Prado')]);
+    await openLiveAttendance([buildPerson('Ana Gil'), buildPerson('Inés Prado')]);
     await pressControl('Search');
 
     fireEvent.changeText(screen.getByPlaceholderText('Search people'), 'INES');
@@ -166,7 +166,7 @@ test('search ignores case and accents', async () => {
 });
 
 test("a tap on a person requests that person's history", async () => {
-    const { api } = await renderAttendance([buildPerson('Ana Gil', { id: 'ana' })]);
+    const { api } = await openLiveAttendance([buildPerson('Ana Gil', { id: 'ana' })]);
 
     await pressControl(/Ana Gil/);
 
@@ -174,7 +174,7 @@ test("a tap on a person requests that person's history", async () => {
 });
 
 test('a manager without people gets the first-use message', async () => {
-    await renderAttendance([]);
+    await openLiveAttendance([]);
 
     expect(screen.getByText('Nobody reports to you yet')).toBeOnTheScreen();
 });

@@ -6,7 +6,7 @@ import { parseEvents } from '../../support/eventText.js';
 
 const listSentBodies = api => api.listRequests('POST /corrections').map(request => request.body);
 
-async function openForm(eventText) {
+async function openCorrectionForm(eventText) {
     const services = await renderWithEvents(eventText, '20:00');
     await pressControl(/This week/);
     await pressControl('Request a correction');
@@ -16,7 +16,7 @@ async function openForm(eventText) {
 }
 
 test('the form previews the new total', async () => {
-    await openForm('in 10:00, out 17:00');
+    await openCorrectionForm('in 10:00, out 17:00');
 
     await pickValue(/^Clock-in:/, '09:15');
 
@@ -25,7 +25,7 @@ test('the form previews the new total', async () => {
 });
 
 test('an untouched time is sent with its seconds', async () => {
-    const { api } = await openForm('in 10:00:12, out 17:00:47');
+    const { api } = await openCorrectionForm('in 10:00:12, out 17:00:47');
     await pickValue(/^Clock-in:/, '09:15');
 
     await pressControl('Send request');
@@ -36,7 +36,7 @@ test('an untouched time is sent with its seconds', async () => {
 });
 
 test('a break can be removed', async () => {
-    await openForm('in 09:00, break_start 12:00, break_end 13:00, out 17:00');
+    await openCorrectionForm('in 09:00, break_start 12:00, break_end 13:00, out 17:00');
 
     await pressControl('Remove break');
 
@@ -44,7 +44,7 @@ test('a break can be removed', async () => {
 });
 
 test('a time in the future is explained and not sent', async () => {
-    const { api } = await openForm('in 10:00, out 17:00');
+    const { api } = await openCorrectionForm('in 10:00, out 17:00');
     await pickValue(/^Clock-out:/, '21:00');
 
     await pressControl('Send request');
@@ -54,7 +54,7 @@ test('a time in the future is explained and not sent', async () => {
 });
 
 test('a retry after a lost reply has the same id', async () => {
-    const { api } = await openForm('in 10:00, out 17:00');
+    const { api } = await openCorrectionForm('in 10:00, out 17:00');
     await pickValue(/^Clock-in:/, '09:00');
     api.injectFault('POST /corrections', { isReplyLost: true });
     await pressControl('Send request');
@@ -66,7 +66,7 @@ test('a retry after a lost reply has the same id', async () => {
 });
 
 test('a request edited after a lost reply has a new id', async () => {
-    const { api } = await openForm('in 10:00, out 17:00');
+    const { api } = await openCorrectionForm('in 10:00, out 17:00');
     await pickValue(/^Clock-in:/, '09:00');
     api.injectFault('POST /corrections', { isReplyLost: true });
     await pressControl('Send request');
@@ -79,7 +79,7 @@ test('a request edited after a lost reply has a new id', async () => {
 });
 
 test('a pending request reopens with its times and reason', async () => {
-    await openForm('in 10:00, out 17:00');
+    await openCorrectionForm('in 10:00, out 17:00');
     await pickValue(/^Clock-in:/, '09:00');
     await pressControl('Send request');
 
@@ -90,7 +90,7 @@ test('a pending request reopens with its times and reason', async () => {
 });
 
 test('a day that changes under the form is shown again and keeps the reason', async () => {
-    const { api, realtime } = await openForm('in 10:00');
+    const { api, realtime } = await openCorrectionForm('in 10:00');
     await pickValue(/^Clock-in:/, '09:00');
 
     api.recordClockAction(api.users.employee, 'out');
@@ -103,7 +103,7 @@ test('a day that changes under the form is shown again and keeps the reason', as
 });
 
 test('leaving after a refused send asks first', async () => {
-    await openForm('in 10:00, out 17:00');
+    await openCorrectionForm('in 10:00, out 17:00');
     await pressControl('Send request');
 
     await pressControl('Back');

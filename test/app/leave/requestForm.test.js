@@ -15,7 +15,7 @@ beforeEach(() => {
     api = services.api;
 });
 
-async function openForm() {
+async function openRequestForm() {
     await renderApp({ services });
     await pressControl(/^Leave/);
     await pressControl('New request');
@@ -29,7 +29,7 @@ async function pressDates(...daysOfFebruary) {
 
 test('the form names the days that it skipped and what will remain', async () => {
     api.leave.holidays.push({ date: '2027-02-10', name: 'Carnival' });
-    await openForm();
+    await openRequestForm();
 
     await pressDates(8, 15);
 
@@ -41,7 +41,7 @@ test('the form names the days that it skipped and what will remain', async () =>
 });
 
 test('the halves of a single date exclude each other', async () => {
-    await openForm();
+    await openRequestForm();
     await pressDates(8);
 
     await pressControl('Morning only', 'checkbox');
@@ -53,7 +53,7 @@ test('the halves of a single date exclude each other', async () => {
 
 test('dates that overlap an own request cannot be sent', async () => {
     api.createLeaveRequest(api.users.employee, { startDate: '2027-02-08', endDate: '2027-02-12' });
-    await openForm();
+    await openRequestForm();
 
     await pressDates(9, 11);
 
@@ -62,7 +62,7 @@ test('dates that overlap an own request cannot be sent', async () => {
 });
 
 test('a type that requires an attachment is not sent without one', async () => {
-    await openForm();
+    await openRequestForm();
     await pressControl('Sick', 'radio');
     await pressDates(1);
 
@@ -74,7 +74,7 @@ test('a type that requires an attachment is not sent without one', async () => {
 
 test('a file over the limit is refused when it is picked', async () => {
     services.filePicker.pickAttachment = async () => ({ ...SICK_NOTE, size: MAX_FILE_BYTES + 1 });
-    await openForm();
+    await openRequestForm();
 
     await pressControl(/^Attachment/);
 
@@ -82,7 +82,7 @@ test('a file over the limit is refused when it is picked', async () => {
 });
 
 test('a failed upload keeps the form as typed', async () => {
-    await openForm();
+    await openRequestForm();
     await pressDates(1, 2);
     await pressControl(/^Attachment/);
     fireEvent.changeText(screen.getByLabelText('Note (optional)'), 'Flu');
@@ -98,7 +98,7 @@ test('a failed upload keeps the form as typed', async () => {
 });
 
 test('sending again after a lost reply gives one request', async () => {
-    await openForm();
+    await openRequestForm();
     await pressDates(8, 12);
     api.injectFault('POST /leave-requests', { isReplyLost: true });
     await pressControl('Send request');
@@ -110,7 +110,7 @@ test('sending again after a lost reply gives one request', async () => {
 });
 
 test('leaving a filled form asks first', async () => {
-    await openForm();
+    await openRequestForm();
     await pressDates(8);
 
     await pressControl('Back');

@@ -25,7 +25,7 @@ beforeEach(async () => {
     ({ employee } = people);
 });
 
-function runExport(filePath, ...options) {
+function runTimesheetCommand(filePath, ...options) {
     const company = ['--company', people.company.id];
     return runAdminCommand(server, ['timesheet', 'export', filePath, ...company, ...options]);
 }
@@ -33,7 +33,7 @@ function runExport(filePath, ...options) {
 /** Exports a workbook and returns readColumns(sheetName, ...headers), which gives rows of cells. */
 async function exportWorkbook(month = '2027-01', ...options) {
     const filePath = createTemporaryPath('hours.xlsx');
-    const { exitCode, stderr } = await runExport(filePath, '--month', month, ...options);
+    const { exitCode, stderr } = await runTimesheetCommand(filePath, '--month', month, ...options);
     assert.equal(exitCode, 0, stderr);
     const sheets = await readExcelFile(filePath);
     return (sheetName, ...headers) => {
@@ -190,13 +190,17 @@ test('a name is never a formula in a CSV file', async () => {
     await recordEvents(employee, DATE, 'in 09:00, out 17:00');
     const filePath = createTemporaryPath('hours.csv');
 
-    await runExport(filePath, '--month', '2027-01');
+    await runTimesheetCommand(filePath, '--month', '2027-01');
 
     assert.match(await readFile(filePath, 'utf8'), /^"'=1\+1",/m);
 });
 
 test('a malformed month is refused with an example', async () => {
-    const result = await runExport(createTemporaryPath('hours.csv'), '--month', '2027-13');
+    const result = await runTimesheetCommand(
+        createTemporaryPath('hours.csv'),
+        '--month',
+        '2027-13',
+    );
 
     assert.equal(result.exitCode, 1);
     assert.match(result.stderr, /YYYY-MM, such as 2027-01/);

@@ -15,7 +15,7 @@ import TaskCheckbox from './TaskCheckbox.js';
 import TaskFact from './TaskFact.js';
 
 /** Inside a project the row names the assignee, and elsewhere the project. */
-function TaskRow({ task, today, isInProject, onStatusChange }) {
+function TaskListRow({ task, today, isInProject, onStatusChange }) {
     const { t } = useTranslation();
     const navigation = useNavigation();
     const { formatRelativeDate } = useFormat();
@@ -85,7 +85,7 @@ function TaskRow({ task, today, isInProject, onStatusChange }) {
     );
 }
 
-export default memo(TaskRow);
+export default memo(TaskListRow);
 
 const styles = StyleSheet.create({
     row: { flexDirection: 'row' },

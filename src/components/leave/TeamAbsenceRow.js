@@ -5,7 +5,7 @@ import RequestStatusPill from '../common/RequestStatusPill.js';
 import Avatar from '../ui/Avatar.js';
 import ListRow from '../ui/ListRow.js';
 
-function AbsenceRow({ absence }) {
+function TeamAbsenceRow({ absence }) {
     const { t } = useTranslation();
     const { formatPeriod } = useLeaveFormat();
     return (
@@ -19,4 +19,4 @@ function AbsenceRow({ absence }) {
     );
 }
 
-export default memo(AbsenceRow);
+export default memo(TeamAbsenceRow);
