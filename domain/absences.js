@@ -25,8 +25,9 @@ export function getAbsencePart({ startDate, endDate, startHalf, endHalf }, date)
 }
 
 function endsBefore(first, second) {
-    const meetAtMidday = first.endDate === second.startDate && first.endHalf && second.startHalf;
-    return first.endDate < second.startDate || meetAtMidday;
+    const hasAdjacentHalfDays =
+        first.endDate === second.startDate && first.endHalf && second.startHalf;
+    return first.endDate < second.startDate || hasAdjacentHalfDays;
 }
 
 /** True when the two absences share at least a half day. */

@@ -157,15 +157,15 @@ test('older and newer messages arrive without moving the one being read', async 
 
 test('a group can be renamed, added to and left', async ({ server, openApp }) => {
     const { team, employee } = await createCompanyWithGroup(server);
-    const newcomer = await createEmployee(server.context, team);
+    const newMember = await createEmployee(server.context, team);
     const page = await openApp(employee);
-    const newcomerPage = await openApp(newcomer);
-    await openChatTab(newcomerPage);
+    const newMemberPage = await openApp(newMember);
+    await openChatTab(newMemberPage);
     await openGroup(page);
     await getButton(page, 'Group details').click();
 
     await getButton(page, 'Add people').click();
-    await pickPerson(page, newcomer);
+    await pickPerson(page, newMember);
     await getButton(page, 'Add 1 person').click();
     await getButton(page, 'Rename group').click();
     await page.getByLabel('Group name').fill('Night desk');
@@ -173,6 +173,6 @@ test('a group can be renamed, added to and left', async ({ server, openApp }) =>
     await getButton(page, 'Leave group').click();
     await getButton(page, 'Leave').click();
 
-    await expect(getButton(newcomerPage, /^Night desk/)).toBeVisible();
+    await expect(getButton(newMemberPage, /^Night desk/)).toBeVisible();
     await expect(getText(page, 'No conversations yet')).toBeVisible();
 });

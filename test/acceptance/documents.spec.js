@@ -110,14 +110,14 @@ test("a Wi-Fi portal's page is never cached as a document", async ({ server, ope
 
 test('a download that finishes after sign-out leaves no file', async ({ server, openApp }) => {
     const { page } = await openDocuments({ server, openApp });
-    const heldRoutes = [];
-    await page.route(FILE_URL_PATTERN, route => heldRoutes.push(route));
+    const pendingRoutes = [];
+    await page.route(FILE_URL_PATTERN, route => pendingRoutes.push(route));
     await getButton(page, /March 2026/).click();
-    await expect.poll(() => heldRoutes.length).toBe(1);
+    await expect.poll(() => pendingRoutes.length).toBe(1);
     await getButton(page, 'Back').click();
     await signOutFromDocuments(page);
 
-    const [route] = heldRoutes;
+    const [route] = pendingRoutes;
     await route.fulfill({ headers: { 'content-disposition': 'attachment' }, body: SAMPLE_PDF });
     await (await route.request().response()).finished();
     // A dropped download has no effect to wait for, so the page gets time to handle the reply.

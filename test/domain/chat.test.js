@@ -40,7 +40,7 @@ test('the sender and members who joined later are not counted as readers', () =>
         { id: 'sender', joinedSequence: 0, lastReadSequence: 5 },
         { id: 'reader', joinedSequence: 0, lastReadSequence: 5 },
         { id: 'non-reader', joinedSequence: 0, lastReadSequence: 4 },
-        { id: 'newcomer', joinedSequence: 5, lastReadSequence: 5 },
+        { id: 'newMember', joinedSequence: 5, lastReadSequence: 5 },
     ];
 
     assert.equal(countReaders({ senderId: 'sender', sequence: 5 }, members), 1);

@@ -53,14 +53,14 @@ export function setUpTestServer({ variables, contextOverrides } = {}) {
         /** Resolves once the connected sockets have received everything emitted so far. */
         async flushEvents() {
             const connectedSockets = sockets.filter(socket => socket.connected);
-            const arrivals = connectedSockets.map(
+            const receivedEvents = connectedSockets.map(
                 socket =>
                     new Promise(resolve =>
                         socket.once('flush', resolve).once('disconnect', resolve),
                     ),
             );
             server.context.realtime.io.emit('flush');
-            await Promise.all(arrivals);
+            await Promise.all(receivedEvents);
         },
 
         /** Runs the queued jobs that are due. */

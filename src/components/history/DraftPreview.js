@@ -24,15 +24,15 @@ export default function DraftPreview({ draft }) {
     const { timezone } = useProfile().company;
     const { date, recordedEvents, proposedEvents, violation, now } = draft;
     if (violation) {
-        const isMistake = !NEUTRAL_VIOLATIONS.includes(violation);
+        const isError = !NEUTRAL_VIOLATIONS.includes(violation);
         return (
             <Card aria-live="polite">
                 <ListRow
-                    icon={isMistake ? 'alert-circle-outline' : 'timer-outline'}
-                    tone={isMistake ? 'danger' : 'neutral'}
-                    title={t(isMistake ? 'history.form.checkTimes' : 'history.form.noTotal')}
+                    icon={isError ? 'alert-circle-outline' : 'timer-outline'}
+                    tone={isError ? 'danger' : 'neutral'}
+                    title={t(isError ? 'history.form.checkTimes' : 'history.form.noTotal')}
                     subtitle={t(`errors.${violation}`)}
-                    subtitleColor={isMistake ? 'danger' : 'textSecondary'}
+                    subtitleColor={isError ? 'danger' : 'textSecondary'}
                     style={styles.summary}
                 />
             </Card>

@@ -28,8 +28,8 @@ const obtainPermission =
             await explainLocation();
             dispatch(locationExplained());
         }
-        const answer = await services.location.requestPermission();
-        return answer === 'requestable' ? 'denied' : answer;
+        const promptResult = await services.location.requestPermission();
+        return promptResult === 'requestable' ? 'denied' : promptResult;
     };
 
 /** Returns a fix, or {locationStatus} with the reason for having none. It never rejects. */

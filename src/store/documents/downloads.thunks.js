@@ -37,7 +37,7 @@ export const removeWithdrawnFiles = documents => async dispatch => {
     await dispatch(removeStoredFiles(withdrawnFileNames));
 };
 
-const downloadFile =
+const downloadToCache =
     ({ path, fileName }) =>
     async (dispatch, _getState, { services }) => {
         const url = `${services.settings.apiUrl}${path}`;
@@ -59,7 +59,7 @@ export const loadFile =
             return storedUri;
         }
         if (!pendingDownloads.has(fileName)) {
-            const download = dispatch(downloadFile({ path, fileName }));
+            const download = dispatch(downloadToCache({ path, fileName }));
             pendingDownloads.set(
                 fileName,
                 download.finally(() => pendingDownloads.delete(fileName)),

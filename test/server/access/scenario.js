@@ -54,27 +54,27 @@ export async function createAccessScenario(server) {
     const { company, team, manager, employee, chatPartner } = people;
     const leaveType = await createLeaveType(context, company, { countsAgainstAllowance: false });
 
-    async function send(person, route, body) {
+    async function sendRequest(person, route, body) {
         const reply = await server.request(person, route, body);
         assert.equal(reply.status, 200, `${route}: ${reply.body.message}`);
         return reply.body;
     }
-    const create = async (person, path, body) =>
-        (await send(person, `POST ${path}`, { id: randomUUID(), ...body })).id;
+    const createRecord = async (person, path, body) =>
+        (await sendRequest(person, `POST ${path}`, { id: randomUUID(), ...body })).id;
 
     const ids = {
         leaveType: leaveType.id,
         leaveRequest: randomUUID(),
         payslip: (await createPayslip(context, employee, '2027-01')).id,
     };
-    await create(employee, '/clock-events', {
+    await createRecord(employee, '/clock-events', {
         type: 'in',
         at: NOW,
         createdOffline: false,
         lat: LATITUDE,
         lng: 2,
     });
-    ids.correction = await create(employee, '/corrections', {
+    ids.correction = await createRecord(employee, '/corrections', {
         date: '2027-02-01',
         recordedEventIds: [],
         proposedEvents: [
@@ -83,35 +83,37 @@ export async function createAccessScenario(server) {
         ],
         reason: PRIVATE_TEXT,
     });
-    await send(employee, 'POST /leave-requests/with-attachment', buildLeaveUpload(ids));
-    ids.conversation = await create(employee, '/conversations', {
+    await sendRequest(employee, 'POST /leave-requests/with-attachment', buildLeaveUpload(ids));
+    ids.conversation = await createRecord(employee, '/conversations', {
         kind: 'group',
         name: PRIVATE_TEXT,
         memberIds: [manager.id, chatPartner.id],
     });
-    await create(employee, `/conversations/${ids.conversation}/messages`, { body: PRIVATE_TEXT });
-    ids.project = await create(manager, '/projects', { teamId: team.id, name: TEAM_TEXT });
-    ids.task = await create(manager, '/tasks', {
+    await createRecord(employee, `/conversations/${ids.conversation}/messages`, {
+        body: PRIVATE_TEXT,
+    });
+    ids.project = await createRecord(manager, '/projects', { teamId: team.id, name: TEAM_TEXT });
+    ids.task = await createRecord(manager, '/tasks', {
         projectId: ids.project,
         title: TEAM_TEXT,
         assigneeId: employee.id,
     });
-    ids.notification = (await send(employee, 'GET /notifications')).items[0].id;
-    ids.event = await create(manager, '/calendar-events', {
+    ids.notification = (await sendRequest(employee, 'GET /notifications')).items[0].id;
+    ids.event = await createRecord(manager, '/calendar-events', {
         teamId: team.id,
         title: TEAM_TEXT,
         allDay: true,
         startDate: '2027-02-04',
         endDate: '2027-02-04',
     });
-    await send(manager, 'POST /shifts', {
+    await sendRequest(manager, 'POST /shifts', {
         employeeIds: [employee.id],
         dates: ['2027-02-04'],
         startTime: '09:00',
         endTime: '17:00',
         label: TEAM_TEXT,
     });
-    ids.shift = (await send(employee, 'GET /shifts/upcoming')).items[0].id;
+    ids.shift = (await sendRequest(employee, 'GET /shifts/upcoming')).items[0].id;
 
     const privateValues = [PRIVATE_TEXT, String(LATITUDE), ids.payslip, ids.correction];
     return {

@@ -163,10 +163,13 @@ test('a manager needs the manager role', async () => {
 
 test('a deactivated manager cannot be assigned', async () => {
     const { team, employee, runCommand } = await createAdminFixture(server);
-    const leaver = await createEmployee(server.context, team, { role: 'manager', active: false });
+    const inactiveManager = await createEmployee(server.context, team, {
+        role: 'manager',
+        active: false,
+    });
 
     assertRefusal(
-        await runCommand('people', 'edit', employee.email, '--manager', leaver.email),
+        await runCommand('people', 'edit', employee.email, '--manager', inactiveManager.email),
         /is deactivated/,
     );
 });

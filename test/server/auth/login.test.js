@@ -112,9 +112,9 @@ test('deactivation is revealed only to someone who knows the password', async ()
     const { employee } = await createCompany(server.context);
     await updateEmployee(server.context, employee, { active: false });
 
-    const guess = await signIn(server, { ...employee, password: randomUUID() });
+    const wrongPasswordReply = await signIn(server, { ...employee, password: randomUUID() });
 
-    assert.equal(describeReply(guess), '401 invalid_credentials');
+    assert.equal(describeReply(wrongPasswordReply), '401 invalid_credentials');
     assert.equal(describeReply(await signIn(server, employee)), '403 employee_deactivated');
 });
 

@@ -187,18 +187,18 @@ test('an account gets 20 guesses a day', async () => {
 
 test('an unknown address gets the same answers as a known one, and no mail', async () => {
     const { employee, code } = await createEmployeeWithCode();
-    const stranger = { email: `${randomUUID()}@example.com` };
+    const unknownPerson = { email: `${randomUUID()}@example.com` };
 
     assert.deepEqual(
-        await sendWrongCodes(stranger, code, 6),
+        await sendWrongCodes(unknownPerson, code, 6),
         await sendWrongCodes(employee, code, 6),
     );
     assert.deepEqual(
-        (await requestCode(server, stranger)).body,
+        (await requestCode(server, unknownPerson)).body,
         (await requestCode(server, employee)).body,
     );
     await server.runJobs();
-    assert.deepEqual(listMails(server, stranger), []);
+    assert.deepEqual(listMails(server, unknownPerson), []);
 });
 
 test('an address can ask for five codes in 15 minutes', async () => {

@@ -230,12 +230,14 @@ describe('changing', () => {
     });
 
     test('deleting a group keeps the shifts of people that the caller does not manage', async () => {
-        const deputy = await createEmployee(server.context, people.team, { role: 'manager' });
-        await updateEmployee(server.context, people.colleague, { managerId: deputy.id });
+        const directManager = await createEmployee(server.context, people.team, {
+            role: 'manager',
+        });
+        await updateEmployee(server.context, people.colleague, { managerId: directManager.id });
         await addShift();
         await addShift(people.colleague);
 
-        await server.request(deputy, `DELETE ${getGroupPath()}`);
+        await server.request(directManager, `DELETE ${getGroupPath()}`);
 
         assert.deepEqual(
             [await listStarts(), await listStarts(people.colleague)],

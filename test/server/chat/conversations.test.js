@@ -175,13 +175,13 @@ test('any member can rename a group for everyone', async () => {
 test('a new member can read earlier messages, and none is unread', async () => {
     const group = await createTeamGroup();
     await postMessage(server.context, manager, group);
-    const newcomer = await createEmployee(server.context, team);
+    const newMember = await createEmployee(server.context, team);
 
-    await addMembers(group, [newcomer.id]);
+    await addMembers(group, [newMember.id]);
 
-    const reply = await server.request(newcomer, `GET /conversations/${group.id}/messages`);
+    const reply = await server.request(newMember, `GET /conversations/${group.id}/messages`);
     assert.equal(reply.body.items.length, 1);
-    assert.equal((await getChatList(newcomer)).items[0].unreadCount, 0);
+    assert.equal((await getChatList(newMember)).items[0].unreadCount, 0);
 });
 
 test('adding a member again keeps their unread messages', async () => {

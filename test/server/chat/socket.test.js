@@ -217,13 +217,13 @@ test('a new member on another server receives a message of 4,000 emoji', async t
 test('someone who left receives nothing more on another server', async testContext => {
     const otherUrl = await startOtherServer(testContext);
     const memberSocket = await connectSocket(otherUrl, people.colleague.token);
-    const leaverSocket = await connectSocket(otherUrl, people.employee.token);
+    const formerMemberSocket = await connectSocket(otherUrl, people.employee.token);
 
     await leaveGroup(server.context, people.employee, group.id);
     await postAsManager();
 
     await memberSocket.waitForEvent('message:new');
     // The acknowledgement follows everything that was written to the socket before it.
-    await leaverSocket.emitWithAck('message:read', {});
-    assert.deepEqual(leaverSocket.listEvents('message:new'), []);
+    await formerMemberSocket.emitWithAck('message:read', {});
+    assert.deepEqual(formerMemberSocket.listEvents('message:new'), []);
 });

@@ -103,10 +103,10 @@ test('the database refuses a payslip without an owner', async () => {
 
 test('the database refuses an owner from another company', async () => {
     const { company, outsider } = await createPublishedPayslip();
-    const misfiled = createPayslip(
+    const crossCompanyInsert = createPayslip(
         server.context,
         { ...outsider, companyId: company.id },
         '2026-03',
     );
-    await assert.rejects(misfiled, /foreign key/);
+    await assert.rejects(crossCompanyInsert, /foreign key/);
 });

@@ -28,9 +28,9 @@ export function checkAssignedManagers(changes, { peopleByEmail, errors }) {
             continue;
         }
         const manager = peopleByEmail.get(managerEmail);
-        // A file that brings in leavers also brings the reporting lines that they left behind.
-        const isImportedLeaver = newEmails.has(managerEmail) && !manager.active;
-        const isHistorical = manager && (isImportedLeaver || !after.active);
+        // An import of inactive employees also contains their historical manager assignments.
+        const isImportedInactive = newEmails.has(managerEmail) && !manager.active;
+        const isHistorical = manager && (isImportedInactive || !after.active);
         const refusal = isHistorical ? null : describeManagerRefusal(managerEmail, manager);
         if (refusal) {
             errors.add(entry, 'managerEmail', refusal);

@@ -7,7 +7,8 @@ import { fakeDisk } from './fileSystem.js';
 export const transfers = [];
 
 function startTransfer(options, taskId, method, url, headers, formParts, callback) {
-    const emit = (eventName, fields) => DeviceEventEmitter.emit(eventName, { taskId, ...fields });
+    const emitEvent = (eventName, fields) =>
+        DeviceEventEmitter.emit(eventName, { taskId, ...fields });
     transfers.push({
         taskId,
         options,
@@ -17,14 +18,14 @@ function startTransfer(options, taskId, method, url, headers, formParts, callbac
         formParts,
         isCancelled: false,
         sendPart: (written, total) =>
-            emit('ReactNativeBlobUtilProgress-upload', { written, total }),
+            emitEvent('ReactNativeBlobUtilProgress-upload', { written, total }),
         receivePart(content, total) {
             fakeDisk.writeFile(options.path, content);
-            emit('ReactNativeBlobUtilProgress', { written: content.length, total });
+            emitEvent('ReactNativeBlobUtilProgress', { written: content.length, total });
         },
         // The body is written and the request succeeds whatever the status is.
         reply({ status, headers: replyHeaders = {}, body }) {
-            emit('ReactNativeBlobUtilState', { state: '2', status, headers: replyHeaders });
+            emitEvent('ReactNativeBlobUtilState', { state: '2', status, headers: replyHeaders });
             if (options.path) {
                 fakeDisk.writeFile(options.path, body);
                 callback(null, 'path', options.path, { status });
