@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { usePendingCounts } from '../../hooks/usePendingCounts.js';
+import { usePendingCounts } from '../../hooks/approvals/usePendingCounts.js';
 import CountBadge from '../ui/CountBadge.js';
 import ListRow from '../ui/ListRow.js';
 

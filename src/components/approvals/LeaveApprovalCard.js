@@ -3,7 +3,7 @@ import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { useLeaveFormat } from '../../hooks/useLeaveFormat.js';
+import { useLeaveFormat } from '../../hooks/leave/useLeaveFormat.js';
 import { TOUCH_TARGET } from '../../theme/tokens.js';
 import AttachmentRow from '../leave/AttachmentRow.js';
 import AppText from '../ui/AppText.js';

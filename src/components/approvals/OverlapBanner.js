@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { useLeaveFormat } from '../../hooks/useLeaveFormat.js';
+import { useLeaveFormat } from '../../hooks/leave/useLeaveFormat.js';
 import Banner from '../ui/Banner.js';
 
 /** Names the colleagues who are away during a request. Renders nothing when there are none. */

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { useAttendance } from '../../hooks/useAttendance.js';
+import { useAttendance } from '../../hooks/attendance/useAttendance.js';
 import ListRow from '../ui/ListRow.js';
 import { filterRows } from './attendanceStatuses.js';
 

@@ -1,4 +1,4 @@
-import { useCalendarText } from '../../hooks/useCalendarText.js';
+import { useCalendarText } from '../../hooks/calendar/useCalendarText.js';
 import { useProfile } from '../../hooks/useProfile.js';
 import RequestStatusPill from '../common/RequestStatusPill.js';
 import ListRow from '../ui/ListRow.js';

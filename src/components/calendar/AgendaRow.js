@@ -1,6 +1,6 @@
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useCalendarText } from '../../hooks/useCalendarText.js';
+import { useCalendarText } from '../../hooks/calendar/useCalendarText.js';
 import ListRow from '../ui/ListRow.js';
 import { describeEntry } from './describeEntry.js';
 

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useDispatch } from 'react-redux';
-import { useAgenda } from '../../hooks/useAgenda.js';
+import { useAgenda } from '../../hooks/calendar/useAgenda.js';
 import { useFormat } from '../../hooks/useFormat.js';
 import { calendarApi } from '../../store/calendar/calendar.api.js';
 import CardList from '../common/CardList.js';

@@ -1,8 +1,8 @@
 import { addDays } from '@noonbell/domain/dates.js';
 import { getWeekRange } from '@noonbell/domain/schedule.js';
 import { useTranslation } from 'react-i18next';
+import { useShiftSaving } from '../../hooks/calendar/useShiftSaving.js';
 import { useFormat } from '../../hooks/useFormat.js';
-import { useShiftSaving } from '../../hooks/useShiftSaving.js';
 import { calendarApi } from '../../store/calendar/calendar.api.js';
 import { showErrorToast } from '../../utils/toast.js';
 import ChoiceDialog from '../ui/ChoiceDialog.js';

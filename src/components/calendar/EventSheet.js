@@ -1,6 +1,6 @@
 import { getCoveredDates, toWallClock } from '@noonbell/domain/schedule.js';
 import { useTranslation } from 'react-i18next';
-import { useCalendarText } from '../../hooks/useCalendarText.js';
+import { useCalendarText } from '../../hooks/calendar/useCalendarText.js';
 import { useProfile } from '../../hooks/useProfile.js';
 import { useSheetNavigation } from '../../hooks/useSheetNavigation.js';
 import BottomSheet from '../ui/BottomSheet.js';

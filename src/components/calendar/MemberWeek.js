@@ -1,7 +1,7 @@
 import { toZonedDate } from '@noonbell/domain/dates.js';
 import { getWeekRange } from '@noonbell/domain/schedule.js';
 import { useTranslation } from 'react-i18next';
-import { useCalendarText } from '../../hooks/useCalendarText.js';
+import { useCalendarText } from '../../hooks/calendar/useCalendarText.js';
 import { useProfile } from '../../hooks/useProfile.js';
 import { useSheetNavigation } from '../../hooks/useSheetNavigation.js';
 import AppText from '../ui/AppText.js';

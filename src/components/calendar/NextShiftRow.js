@@ -1,8 +1,8 @@
 import { toZonedDate } from '@noonbell/domain/dates.js';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { useCalendarText } from '../../hooks/useCalendarText.js';
-import { useNextShift } from '../../hooks/useNextShift.js';
+import { useCalendarText } from '../../hooks/calendar/useCalendarText.js';
+import { useNextShift } from '../../hooks/calendar/useNextShift.js';
 import { useToday } from '../../hooks/useNow.js';
 import { useProfile } from '../../hooks/useProfile.js';
 import ListRow from '../ui/ListRow.js';

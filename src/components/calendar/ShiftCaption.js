@@ -1,6 +1,6 @@
 import { toZonedDate, toZonedTime } from '@noonbell/domain/dates.js';
 import { useTranslation } from 'react-i18next';
-import { useNextShift } from '../../hooks/useNextShift.js';
+import { useNextShift } from '../../hooks/calendar/useNextShift.js';
 import { useToday } from '../../hooks/useNow.js';
 import { useProfile } from '../../hooks/useProfile.js';
 import AppText from '../ui/AppText.js';

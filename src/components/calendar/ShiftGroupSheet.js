@@ -1,7 +1,7 @@
 import { MINUTE_MS, toEpochMs, toZonedDate } from '@noonbell/domain/dates.js';
 import { useTranslation } from 'react-i18next';
+import { useCalendarText } from '../../hooks/calendar/useCalendarText.js';
 import { useCachedPages } from '../../hooks/useCachedQuery.js';
-import { useCalendarText } from '../../hooks/useCalendarText.js';
 import { useProfile } from '../../hooks/useProfile.js';
 import { useSheetNavigation } from '../../hooks/useSheetNavigation.js';
 import { calendarApi } from '../../store/calendar/calendar.api.js';

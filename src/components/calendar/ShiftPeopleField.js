@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { useCalendarText } from '../../hooks/useCalendarText.js';
+import { useCalendarText } from '../../hooks/calendar/useCalendarText.js';
 import PeopleList from '../common/PeopleList.js';
 import BottomSheet from '../ui/BottomSheet.js';
 import Button from '../ui/Button.js';

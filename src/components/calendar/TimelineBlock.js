@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useTheme } from 'react-native-paper';
-import { useCalendarText } from '../../hooks/useCalendarText.js';
+import { useCalendarText } from '../../hooks/calendar/useCalendarText.js';
 import { spacing } from '../../theme/tokens.js';
 import AppText from '../ui/AppText.js';
 import Touchable from '../ui/Touchable.js';

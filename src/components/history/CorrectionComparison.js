@@ -3,7 +3,7 @@ import { buildWorkDays, buildWorkPeriods } from '@noonbell/domain/workTime.js';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Divider, useTheme } from 'react-native-paper';
-import { useHistoryFormat } from '../../hooks/useHistoryFormat.js';
+import { useHistoryFormat } from '../../hooks/history/useHistoryFormat.js';
 import { useProfile } from '../../hooks/useProfile.js';
 import { radii, spacing } from '../../theme/tokens.js';
 import AppText from '../ui/AppText.js';

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { useHistoryFormat } from '../../hooks/useHistoryFormat.js';
+import { useHistoryFormat } from '../../hooks/history/useHistoryFormat.js';
 import RequestStatusPill from '../common/RequestStatusPill.js';
 import DateBlock from '../ui/DateBlock.js';
 import ListRow from '../ui/ListRow.js';

@@ -1,7 +1,7 @@
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { useHistoryFormat } from '../../hooks/useHistoryFormat.js';
+import { useHistoryFormat } from '../../hooks/history/useHistoryFormat.js';
 import { spacing } from '../../theme/tokens.js';
 import AppText from '../ui/AppText.js';
 import Card from '../ui/Card.js';

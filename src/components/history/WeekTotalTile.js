@@ -2,8 +2,8 @@ import { getWeekStart } from '@noonbell/domain/dates.js';
 import { formatDuration } from '@noonbell/domain/format.js';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
+import { useWorkWeek } from '../../hooks/history/useWorkWeek.js';
 import { useToday } from '../../hooks/useNow.js';
-import { useWorkWeek } from '../../hooks/useWorkWeek.js';
 import StatTile from '../ui/StatTile.js';
 
 export default function WeekTotalTile() {

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useHistoryFormat } from '../../hooks/useHistoryFormat.js';
+import { useHistoryFormat } from '../../hooks/history/useHistoryFormat.js';
 import Card from '../ui/Card.js';
 import DateBlock from '../ui/DateBlock.js';
 import EmptyMessage from '../ui/EmptyMessage.js';

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { useLeaveFormat } from '../../hooks/useLeaveFormat.js';
+import { useLeaveFormat } from '../../hooks/leave/useLeaveFormat.js';
 import { leaveApi } from '../../store/leave/leave.api.js';
 import CancelRequestButton from '../common/CancelRequestButton.js';
 

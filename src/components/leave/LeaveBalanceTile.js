@@ -2,8 +2,8 @@ import { getYear } from '@noonbell/domain/leave.js';
 import { findLeaveBalance, hasAllowance } from '@noonbell/domain/leaveBalances.js';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
+import { useLeaveSummary } from '../../hooks/leave/useLeaveSummary.js';
 import { useFormat } from '../../hooks/useFormat.js';
-import { useLeaveSummary } from '../../hooks/useLeaveSummary.js';
 import { useToday } from '../../hooks/useNow.js';
 import StatTile from '../ui/StatTile.js';
 

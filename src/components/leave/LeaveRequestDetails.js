@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { useLeaveFormat } from '../../hooks/useLeaveFormat.js';
+import { useLeaveFormat } from '../../hooks/leave/useLeaveFormat.js';
 import { spacing } from '../../theme/tokens.js';
 import OverlapBanner from '../approvals/OverlapBanner.js';
 import RequestStatusPill from '../common/RequestStatusPill.js';

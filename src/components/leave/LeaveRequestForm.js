@@ -1,8 +1,8 @@
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { useLeaveEvaluation } from '../../hooks/useLeaveEvaluation.js';
-import { useLeaveRequestForm } from '../../hooks/useLeaveRequestForm.js';
+import { useLeaveEvaluation } from '../../hooks/leave/useLeaveEvaluation.js';
+import { useLeaveRequestForm } from '../../hooks/leave/useLeaveRequestForm.js';
 import { spacing } from '../../theme/tokens.js';
 import DiscardGuard from '../common/DiscardGuard.js';
 import FormError from '../common/FormError.js';

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
-import { useLeaveFormat } from '../../hooks/useLeaveFormat.js';
+import { useLeaveFormat } from '../../hooks/leave/useLeaveFormat.js';
 import RequestStatusPill from '../common/RequestStatusPill.js';
 import DateBlock from '../ui/DateBlock.js';
 import ListRow from '../ui/ListRow.js';

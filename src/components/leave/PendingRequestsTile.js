@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { usePendingCounts } from '../../hooks/usePendingCounts.js';
+import { usePendingCounts } from '../../hooks/approvals/usePendingCounts.js';
 import StatTile from '../ui/StatTile.js';
 
 /** The person's own pending leave and correction requests. */

@@ -1,6 +1,6 @@
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useLeaveFormat } from '../../hooks/useLeaveFormat.js';
+import { useLeaveFormat } from '../../hooks/leave/useLeaveFormat.js';
 import RequestStatusPill from '../common/RequestStatusPill.js';
 import Avatar from '../ui/Avatar.js';
 import ListRow from '../ui/ListRow.js';

@@ -2,7 +2,7 @@ import { describeNotification } from '@noonbell/domain/notificationText.js';
 import { useEffect } from 'react';
 import Toast from 'react-native-toast-message';
 import { useStore } from 'react-redux';
-import { useOpenNotification } from '../../hooks/useOpenNotification.js';
+import { useOpenNotification } from '../../hooks/notifications/useOpenNotification.js';
 import i18n from '../../i18n/i18n.js';
 import { useServices } from '../../services/ServicesContext.js';
 import { selectOpenConversationId } from '../../store/chat/chat.slice.js';

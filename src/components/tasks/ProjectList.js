@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
+import { useProjectTeamName } from '../../hooks/tasks/useProjectTeamName.js';
 import { useCachedPages } from '../../hooks/useCachedQuery.js';
-import { useProjectTeamName } from '../../hooks/useProjectTeamName.js';
 import { tasksApi } from '../../store/tasks/tasks.api.js';
 import CardList from '../common/CardList.js';
 import Card from '../ui/Card.js';

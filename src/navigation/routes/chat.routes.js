@@ -1,4 +1,4 @@
-import { useUnreadConversationCount } from '../../hooks/useUnreadConversationCount.js';
+import { useUnreadConversationCount } from '../../hooks/chat/useUnreadConversationCount.js';
 import AddGroupMembersScreen from '../../screens/employee/AddGroupMembersScreen.js';
 import ChatListScreen from '../../screens/employee/ChatListScreen.js';
 import ConversationScreen from '../../screens/employee/ConversationScreen.js';

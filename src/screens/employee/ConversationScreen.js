@@ -9,10 +9,10 @@ import RetryBanner from '../../components/common/RetryBanner.js';
 import ScreenLayout from '../../components/common/ScreenLayout.js';
 import Banner from '../../components/ui/Banner.js';
 import EmptyMessage from '../../components/ui/EmptyMessage.js';
+import { useMessageHistory } from '../../hooks/chat/useMessageHistory.js';
+import { useOpenConversation } from '../../hooks/chat/useOpenConversation.js';
+import { useUnsentMessages } from '../../hooks/chat/useUnsentMessages.js';
 import { useCachedQuery } from '../../hooks/useCachedQuery.js';
-import { useMessageHistory } from '../../hooks/useMessageHistory.js';
-import { useOpenConversation } from '../../hooks/useOpenConversation.js';
-import { useUnsentMessages } from '../../hooks/useUnsentMessages.js';
 import { chatApi, selectConversationSummary } from '../../store/chat/chat.api.js';
 import { spacing } from '../../theme/tokens.js';
 

@@ -7,8 +7,8 @@ import PendingCorrectionActions from '../../components/history/PendingCorrection
 import Banner from '../../components/ui/Banner.js';
 import ListGroup from '../../components/ui/ListGroup.js';
 import ListRow from '../../components/ui/ListRow.js';
+import { useHistoryFormat } from '../../hooks/history/useHistoryFormat.js';
 import { useCachedQuery } from '../../hooks/useCachedQuery.js';
-import { useHistoryFormat } from '../../hooks/useHistoryFormat.js';
 import { useProfile } from '../../hooks/useProfile.js';
 import { correctionsApi } from '../../store/history/corrections.api.js';
 

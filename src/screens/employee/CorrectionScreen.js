@@ -8,7 +8,7 @@ import ScreenLayout from '../../components/common/ScreenLayout.js';
 import SubmitButton from '../../components/common/SubmitButton.js';
 import DraftEditor from '../../components/history/DraftEditor.js';
 import Banner from '../../components/ui/Banner.js';
-import { useCorrectionForm } from '../../hooks/useCorrectionForm.js';
+import { useCorrectionForm } from '../../hooks/history/useCorrectionForm.js';
 import { useFormat } from '../../hooks/useFormat.js';
 import { useToday } from '../../hooks/useNow.js';
 

@@ -3,7 +3,7 @@ import DownloadProgress from '../../components/documents/DownloadProgress.js';
 import FileFailure from '../../components/documents/FileFailure.js';
 import ImageViewer from '../../components/documents/ImageViewer.js';
 import PdfViewer from '../../components/documents/PdfViewer.js';
-import { useLocalFile } from '../../hooks/useLocalFile.js';
+import { useLocalFile } from '../../hooks/documents/useLocalFile.js';
 
 /** route.params: title, the API `path`, the `fileName` of the stored copy, and contentType. */
 export default function FileViewerScreen({ route }) {

@@ -6,8 +6,8 @@ import LeaveListHeader from '../../components/leave/LeaveListHeader.js';
 import LeaveRequestRow from '../../components/leave/LeaveRequestRow.js';
 import NoLeaveTypesMessage from '../../components/leave/NoLeaveTypesMessage.js';
 import EmptyMessage from '../../components/ui/EmptyMessage.js';
+import { useLeaveSummary } from '../../hooks/leave/useLeaveSummary.js';
 import { useCachedPages } from '../../hooks/useCachedQuery.js';
-import { useLeaveSummary } from '../../hooks/useLeaveSummary.js';
 import { leaveApi } from '../../store/leave/leave.api.js';
 import { combineQueries } from '../../utils/combineQueries.js';
 

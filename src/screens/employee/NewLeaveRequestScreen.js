@@ -3,7 +3,7 @@ import QueryView from '../../components/common/QueryView.js';
 import ScreenLayout from '../../components/common/ScreenLayout.js';
 import LeaveRequestForm from '../../components/leave/LeaveRequestForm.js';
 import NoLeaveTypesMessage from '../../components/leave/NoLeaveTypesMessage.js';
-import { useLeaveSummary } from '../../hooks/useLeaveSummary.js';
+import { useLeaveSummary } from '../../hooks/leave/useLeaveSummary.js';
 
 export default function NewLeaveRequestScreen() {
     const { t } = useTranslation();

@@ -8,8 +8,8 @@ import DeleteTaskDialog from '../../components/tasks/DeleteTaskDialog.js';
 import TaskSummary from '../../components/tasks/TaskSummary.js';
 import AppText from '../../components/ui/AppText.js';
 import SectionHeader from '../../components/ui/SectionHeader.js';
+import { useTaskPermissions } from '../../hooks/tasks/useTaskPermissions.js';
 import { useCachedPages, useCachedQuery } from '../../hooks/useCachedQuery.js';
-import { useTaskPermissions } from '../../hooks/useTaskPermissions.js';
 import { tasksApi } from '../../store/tasks/tasks.api.js';
 import { combineQueries } from '../../utils/combineQueries.js';
 

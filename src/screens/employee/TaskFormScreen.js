@@ -9,8 +9,8 @@ import AssigneeField from '../../components/tasks/AssigneeField.js';
 import ChipField from '../../components/tasks/ChipField.js';
 import ProjectField from '../../components/tasks/ProjectField.js';
 import { PRIORITY_APPEARANCE } from '../../components/tasks/taskAppearance.js';
+import { useTaskForm } from '../../hooks/tasks/useTaskForm.js';
 import { useProfile } from '../../hooks/useProfile.js';
-import { useTaskForm } from '../../hooks/useTaskForm.js';
 import { showToast } from '../../utils/toast.js';
 
 /** route.params are those of useTaskForm. */

@@ -7,9 +7,9 @@ import TimezoneNote from '../../components/common/TimezoneNote.js';
 import WeekSummaryCard from '../../components/history/WeekSummaryCard.js';
 import WorkDayList from '../../components/history/WorkDayList.js';
 import Button from '../../components/ui/Button.js';
+import { useWorkWeek } from '../../hooks/history/useWorkWeek.js';
 import { useToday } from '../../hooks/useNow.js';
 import { useProfile } from '../../hooks/useProfile.js';
-import { useWorkWeek } from '../../hooks/useWorkWeek.js';
 import { useServices } from '../../services/ServicesContext.js';
 
 /** Shows one's own history, or with the params {employeeId, fullName} a team member's. */

@@ -9,8 +9,8 @@ import Button from '../../components/ui/Button.js';
 import EmptyMessage from '../../components/ui/EmptyMessage.js';
 import ListGroup from '../../components/ui/ListGroup.js';
 import SectionHeader from '../../components/ui/SectionHeader.js';
+import { useWorkDay } from '../../hooks/history/useWorkDay.js';
 import { useFormat } from '../../hooks/useFormat.js';
-import { useWorkDay } from '../../hooks/useWorkDay.js';
 
 /** Params: {date, employeeId?, fullName?}. Without employeeId the day is one's own. */
 export default function WorkDayScreen({ navigation, route }) {

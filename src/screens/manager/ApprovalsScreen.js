@@ -8,9 +8,9 @@ import TimezoneNote from '../../components/common/TimezoneNote.js';
 import CorrectionApprovalCard from '../../components/history/CorrectionApprovalCard.js';
 import ChipGroup from '../../components/ui/ChipGroup.js';
 import EmptyMessage from '../../components/ui/EmptyMessage.js';
-import { useApprovals } from '../../hooks/useApprovals.js';
-import { useHasListShifted } from '../../hooks/useHasListShifted.js';
-import { usePendingCounts } from '../../hooks/usePendingCounts.js';
+import { useApprovals } from '../../hooks/approvals/useApprovals.js';
+import { useHasListShifted } from '../../hooks/approvals/useHasListShifted.js';
+import { usePendingCounts } from '../../hooks/approvals/usePendingCounts.js';
 
 const FILTERS = ['all', 'leave', 'corrections'];
 

@@ -5,9 +5,9 @@ import ClashDialog from '../../components/calendar/ClashDialog.js';
 import FormDateTimeField from '../../components/calendar/FormDateTimeField.js';
 import ScheduleFormLayout from '../../components/calendar/ScheduleFormLayout.js';
 import ShiftFields from '../../components/calendar/ShiftFields.js';
+import { useShiftSaving } from '../../hooks/calendar/useShiftSaving.js';
 import { useProfile } from '../../hooks/useProfile.js';
 import { useSchemaForm } from '../../hooks/useSchemaForm.js';
-import { useShiftSaving } from '../../hooks/useShiftSaving.js';
 import { calendarApi } from '../../store/calendar/calendar.api.js';
 
 /** Route params: `selector` of one shift or a group, its current `shift`, and `subtitle`, whose it is. */

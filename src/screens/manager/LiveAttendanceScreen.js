@@ -9,7 +9,7 @@ import PeopleSearchField from '../../components/common/PeopleSearchField.js';
 import ScreenLayout from '../../components/common/ScreenLayout.js';
 import TimezoneNote from '../../components/common/TimezoneNote.js';
 import EmptyMessage from '../../components/ui/EmptyMessage.js';
-import { useAttendance } from '../../hooks/useAttendance.js';
+import { useAttendance } from '../../hooks/attendance/useAttendance.js';
 import { useFormat } from '../../hooks/useFormat.js';
 import { spacing } from '../../theme/tokens.js';
 

@@ -6,8 +6,8 @@ import ScheduleFormLayout from '../../components/calendar/ScheduleFormLayout.js'
 import ShiftDatesField from '../../components/calendar/ShiftDatesField.js';
 import ShiftFields from '../../components/calendar/ShiftFields.js';
 import ShiftPeopleField from '../../components/calendar/ShiftPeopleField.js';
+import { useShiftSaving } from '../../hooks/calendar/useShiftSaving.js';
 import { useSchemaForm } from '../../hooks/useSchemaForm.js';
-import { useShiftSaving } from '../../hooks/useShiftSaving.js';
 import { calendarApi } from '../../store/calendar/calendar.api.js';
 
 /** Route params: {date, people?}, the initial selection. */
