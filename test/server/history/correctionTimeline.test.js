@@ -245,3 +245,16 @@ test('of an approval and a simultaneous clock-out, exactly one closes the period
         assert.equal(findIllegalEvent(await listStoredEvents(server.context, person)), null);
     }
 });
+
+test('a queued clock-out still ends a period whose clock-in was corrected meanwhile', async () => {
+    const [clockIn] = await recordEvents(employee, TODAY, 'in 10:24');
+    await correctDay(people, TODAY, 'in 09:00');
+
+    await postClockAction(employee, 'out', {
+        at: `${TODAY}T17:00:00+01:00`,
+        createdOffline: true,
+        periodId: clockIn.id,
+    });
+
+    assert.equal(await getWorkedMinutes(TODAY), 480);
+});

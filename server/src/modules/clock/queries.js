@@ -49,6 +49,20 @@ export async function getClockEvent(db, employeeId, eventId) {
     return rows[0];
 }
 
+/** Returns the id of the `in` that a correction put in place of the event periodId, else periodId. */
+export async function resolvePeriodId(db, employeeId, periodId) {
+    const { rows } = await sql`
+        select replacement.id
+        from clock_events original
+        join clock_events replacement on replacement.employee_id = original.employee_id
+            and replacement.correction_id = original.superseded_by_correction_id
+        where original.employee_id = ${employeeId} and original.id = ${periodId} and replacement.type = 'in'
+        order by replacement.at desc
+        limit 1
+    `.execute(db);
+    return rows.length > 0 ? resolvePeriodId(db, employeeId, rows[0].id) : periodId;
+}
+
 // Compare-and-set: returns no row when another writer has moved the timeline past expectedRevision.
 function buildRevisionUpdate(employeeId, expectedRevision) {
     return sql`

@@ -5,7 +5,13 @@ import { HOUR_MS } from '@noonbell/domain/dates.js';
 import { RequestError } from '../../errors.js';
 import { emitEvent } from '../../realtime/emit.js';
 import { getEmployeeRoom, getManagerRoom } from '../../realtime/rooms.js';
-import { getClockEvent, insertConflict, insertEvents, readTimeline } from './queries.js';
+import {
+    getClockEvent,
+    insertConflict,
+    insertEvents,
+    readTimeline,
+    resolvePeriodId,
+} from './queries.js';
 
 // Covers every period that began today: the longest local day has 25 hours.
 const SNAPSHOT_WINDOW_MS = 25 * HOUR_MS;
@@ -44,6 +50,16 @@ export function emitAttendanceChanged(context, employee, snapshot) {
     });
 }
 
+// A phone that was offline still names a period by the clock-in that a correction has since moved.
+async function evaluateAction(db, { employeeId, events, action, now }) {
+    const outcome = evaluateClockAction(events, action, now);
+    if (outcome.conflictReason !== 'different_period') {
+        return outcome;
+    }
+    const periodId = await resolvePeriodId(db, employeeId, action.periodId);
+    return evaluateClockAction(events, { ...action, periodId }, now);
+}
+
 /** Returns the reply, throws the conflict, or returns null when another writer came first. */
 async function attemptClockAction(context, actor, action) {
     const { db } = context;
@@ -64,7 +80,12 @@ async function attemptClockAction(context, actor, action) {
 
     const precondition = { employeeId: actor.id, expectedRevision: timeline.revision };
     const revision = timeline.revision + 1;
-    const outcome = evaluateClockAction(timeline.events, action, now);
+    const outcome = await evaluateAction(db, {
+        employeeId: actor.id,
+        events: timeline.events,
+        action,
+        now,
+    });
     if (outcome.conflictReason) {
         const reason = outcome.conflictReason;
         if (!(await insertConflict(db, { ...precondition, action, reason, now }))) {
