@@ -24,7 +24,7 @@ export const correctionInputSchema = z.object({
 });
 
 export const correctionListQuerySchema = z.object({
-    scope: z.enum(['own', 'awaiting_decision']).default('own'),
+    scope: z.enum(['own', 'own_pending', 'awaiting_decision']).default('own'),
     ...idPageQuerySchema.shape,
 });
 

@@ -1,4 +1,12 @@
-import { MINUTE_MS, addDays, getWeekStart, toZonedDate } from '@noonbell/domain/dates.js';
+import {
+    HOUR_MS,
+    MINUTE_MS,
+    addDays,
+    getWeekStart,
+    toEpochMs,
+    toZonedDate,
+    toZonedTime,
+} from '@noonbell/domain/dates.js';
 import { getButton, getText, pickDateTime } from '../support/browser.js';
 import { parseEvents } from '../support/eventText.js';
 import { createCompany, insertClockEvents, listStoredEvents } from '../support/fixtures.js';
@@ -85,4 +93,32 @@ test('live attendance and the history that it opens show the same minutes', asyn
 
     await expect(getButton(page, /3h 11.*– now.*On break/)).toBeVisible();
     await expect(getButton(page, 'Request a correction')).toHaveCount(0);
+});
+
+test('a forgotten clock-out can still be corrected after the next period has started', async ({
+    server,
+    openApp,
+}) => {
+    const { employee } = await createCompany(server.context);
+    const [clockIn] = await insertClockEvents(server.context, employee, [
+        ['in', Date.now() - 14 * HOUR_MS],
+    ]);
+    const finishTime = toZonedTime(toEpochMs(clockIn.at) + 4 * HOUR_MS, 'Europe/Madrid');
+    const page = await openApp(employee);
+    await getButton(page, 'Clock out').click();
+    await getButton(page, 'Yes, correct the time').click();
+    await pickDateTime(page, 'Clock-out', finishTime);
+    await getButton(page, 'Send request').click();
+    await expect(getText(page, /You stay clocked in until/)).toBeVisible();
+    await getButton(page, 'Clock out').click();
+    await getButton(page, 'No, clock out now').click();
+    await getButton(page, 'Clock in').click();
+    await expect(getText(page, 'Pending')).toHaveCount(0);
+
+    await getButton(page, 'Review and send').click();
+    await expect(getButton(page, `Clock-out: ${finishTime}`)).toBeVisible();
+    await getButton(page, 'Send request').click();
+
+    await expect(getText(page, 'Working')).toBeVisible();
+    await expect(getText(page, 'Send your correction again')).toHaveCount(0);
 });

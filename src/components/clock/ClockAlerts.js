@@ -1,55 +1,42 @@
 import { toZonedDate } from '@noonbell/domain/dates.js';
-import { useNavigation } from '@react-navigation/native';
-import { useTranslation } from 'react-i18next';
+import { groupItems } from '@noonbell/domain/lists.js';
 import { useSelector } from 'react-redux';
 import { useClockStatus } from '../../hooks/useClockStatus.js';
-import { useFormat } from '../../hooks/useFormat.js';
+import { usePendingCorrections } from '../../hooks/history/usePendingCorrections.js';
 import { useProfile } from '../../hooks/useProfile.js';
 import { selectConflictEntries } from '../../store/clock/clock.selectors.js';
-import Banner from '../ui/Banner.js';
 import ConflictBanner from './ConflictBanner.js';
+import MissingClockOutBanner from './MissingClockOutBanner.js';
+import PendingCorrectionBanner from './PendingCorrectionBanner.js';
 
-function MissingClockOutBanner({ period: { date, events } }) {
-    const { t } = useTranslation();
-    const navigation = useNavigation();
-    const { formatDate, formatTime } = useFormat();
-    const openCorrection = () =>
-        navigation.navigate('Correction', { date, isClockOutMissing: true });
-    return (
-        <Banner
-            tone="danger"
-            icon="clock-alert-outline"
-            title={t('clock.missing.title')}
-            message={t('clock.missing.message', {
-                date: formatDate(date, 'long'),
-                time: formatTime(events[0].at),
-            })}
-            actions={[{ label: t('clock.requestCorrection'), onPress: openCorrection }]}
-        />
-    );
-}
-
-/** What needs a correction: refused entries, by work day, and recent periods without a clock-out. */
+/** What stands between the person and correct hours: conflicts, missing clock-outs, open requests. */
 export default function ClockAlerts() {
     const { timezone } = useProfile().company;
     const { periods } = useClockStatus();
     const conflictEntries = useSelector(selectConflictEntries);
-    const getWorkDate = entry => toZonedDate(entry.periodStartedAt ?? entry.at, timezone);
-    const conflictDates = [...new Set(conflictEntries.map(getWorkDate))];
+    const corrections = usePendingCorrections();
+    const conflictsByDate = groupItems(conflictEntries, entry =>
+        toZonedDate(entry.periodStartedAt ?? entry.at, timezone),
+    );
+    const unclosedPeriods = periods.filter(period => period.state !== 'closed');
+    const hasCorrection = period => corrections.some(({ date }) => date === period.date);
     return (
         <>
-            {conflictDates.map(date => (
-                <ConflictBanner
-                    key={date}
-                    date={date}
-                    entries={conflictEntries.filter(entry => getWorkDate(entry) === date)}
-                />
+            {[...conflictsByDate].map(([date, entries]) => (
+                <ConflictBanner key={date} date={date} entries={entries} />
             ))}
-            {periods
-                .filter(period => period.missingClockOut)
+            {unclosedPeriods
+                .filter(period => period.missingClockOut && !hasCorrection(period))
                 .map(period => (
                     <MissingClockOutBanner key={period.events[0].id} period={period} />
                 ))}
+            {corrections.map(correction => (
+                <PendingCorrectionBanner
+                    key={correction.id}
+                    correction={correction}
+                    unclosedPeriod={unclosedPeriods.find(({ date }) => date === correction.date)}
+                />
+            ))}
         </>
     );
 }

@@ -61,6 +61,16 @@ export default {
         clockOut: 'No, clock out now',
     },
     requestCorrection: 'Request a correction',
+    correction: {
+        waitingTitle: 'Waiting for approval',
+        waiting: 'Your hours for {{date}} count once your correction is approved.',
+        stillRunning:
+            'You stay clocked in until your correction for {{date}} is approved. To start work before then, clock out, clock in and send it again.',
+        outdatedTitle: 'Send your correction again',
+        outdated:
+            'You have clocked since you sent it for {{date}}, so it cannot be approved as it is.',
+        review: 'Review and send',
+    },
     conflict: {
         entry: '{{action}}, {{date}} at {{time}}: {{reason}}',
         dismiss: 'Dismiss',

@@ -61,6 +61,16 @@ export default {
         clockOut: 'No, fichar la salida ahora',
     },
     requestCorrection: 'Pedir una corrección',
+    correction: {
+        waitingTitle: 'Pendiente de aprobación',
+        waiting: 'Tus horas del {{date}} contarán cuando se apruebe tu corrección.',
+        stillRunning:
+            'Tu entrada sigue abierta hasta que se apruebe tu corrección del {{date}}. Para empezar antes, ficha la salida y la entrada, y envíala de nuevo.',
+        outdatedTitle: 'Envía de nuevo tu corrección',
+        outdated:
+            'Has fichado después de enviar la del {{date}}, así que no se puede aprobar tal como está.',
+        review: 'Revisar y enviar',
+    },
     conflict: {
         entry: '{{action}}, {{date}} a las {{time}}: {{reason}}',
         dismiss: 'Descartar',

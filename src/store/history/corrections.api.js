@@ -2,17 +2,19 @@ import { api, cursorPaging } from '../api.js';
 
 const CHANGED_TAGS = ['Corrections', 'WorkDays'];
 
-function defineCorrectionList(build, scope) {
+function defineCorrectionList(build, scope, providesTags = ['Corrections']) {
     return build.infiniteQuery({
         infiniteQueryOptions: cursorPaging,
         query: ({ pageParam }) => ({ url: '/corrections', params: { scope, cursor: pageParam } }),
-        providesTags: ['Corrections'],
+        providesTags,
     });
 }
 
 export const correctionsApi = api.injectEndpoints({
     endpoints: build => ({
         listOwnCorrections: defineCorrectionList(build, 'own'),
+        // A clock action can make a pending request outdated.
+        listOwnPendingCorrections: defineCorrectionList(build, 'own_pending', CHANGED_TAGS),
         listPendingCorrections: defineCorrectionList(build, 'awaiting_decision'),
         getCorrectionCounts: build.query({
             query: () => ({ url: '/corrections/counts' }),

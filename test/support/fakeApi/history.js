@@ -11,7 +11,7 @@ export function addHistoryRoutes(api) {
         splitEventsByDate(api.listClockEvents(user), date, getTimeOptions(user)).dayEvents;
 
     function listCorrections(user, scope) {
-        const key = scope === 'own' ? 'employeeId' : 'approverId';
+        const key = scope === 'awaiting_decision' ? 'approverId' : 'employeeId';
         return api.corrections.filter(correction => correction[key] === user.id);
     }
 

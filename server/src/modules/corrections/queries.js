@@ -50,10 +50,11 @@ export function findCorrection(db, id) {
 
 /** Returns the employee's own requests, or those awaiting their decision, newest first. */
 export function listCorrections(db, employeeId, { scope, cursor, limit }) {
-    const isInScope =
-        scope === 'own'
-            ? sql`request.employee_id = ${employeeId}`
-            : buildAwaitingDecisionFilter(employeeId);
+    const isInScope = {
+        own: sql`request.employee_id = ${employeeId}`,
+        own_pending: sql`request.employee_id = ${employeeId} and request.status = 'pending'`,
+        awaiting_decision: buildAwaitingDecisionFilter(employeeId),
+    }[scope];
     const followsCursor = sql`(request.created_at, request.id) < (
         select created_at, id from correction_requests where id = ${cursor}
     )`;
