@@ -4,7 +4,7 @@ import { HOUR_MS, MINUTE_MS, SECOND_MS, toEpochMs, toIsoString } from './dates.j
 export const CLOCK_EVENT_TYPES = ['in', 'break_start', 'break_end', 'out'];
 export const MAX_PERIOD_MS = 16 * HOUR_MS;
 export const FORGOTTEN_CLOCK_OUT_MS = 12 * HOUR_MS;
-export const CLOCK_TOLERANCE_MS = 2 * MINUTE_MS;
+const CLOCK_TOLERANCE_MS = 2 * MINUTE_MS;
 
 export const CONFLICT_REASONS = [
     'invalid_transition',

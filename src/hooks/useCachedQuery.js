@@ -14,9 +14,12 @@ function useStoredReply({ endpoint, queryArgs, reply, isAccessLost, skip }) {
     const key = defaultSerializeQueryArgs({ endpointName: endpoint.name, queryArgs });
 
     useEffect(() => {
-        const isSameEmployee = selectEmployeeId(store.getState()) === employeeId;
-        if (isSameEmployee && (reply !== undefined || isAccessLost)) {
-            store.dispatch(replyCached({ key, data: isAccessLost ? undefined : reply }));
+        const state = store.getState();
+        const data = isAccessLost ? undefined : reply;
+        const hasChanged =
+            (data !== undefined || isAccessLost) && data !== selectCachedReply(state, key);
+        if (hasChanged && selectEmployeeId(state) === employeeId) {
+            store.dispatch(replyCached({ key, data }));
         }
     }, [store, employeeId, key, reply, isAccessLost]);
 

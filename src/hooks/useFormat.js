@@ -6,14 +6,13 @@ import {
     formatDuration,
     formatNumber,
 } from '@noonbell/domain/format.js';
-import { useMemo } from 'react';
-import { useTranslation } from 'react-i18next';
-import { useToday } from './useNow.js';
-import { useProfile } from './useProfile.js';
+import { createContext, useContext } from 'react';
 
 const RELATIVE_DAY_KEYS = { '-1': 'common.yesterday', 0: 'common.today', 1: 'common.tomorrow' };
 
-function createFormatters({ t, language, timezone, today }) {
+export const FormatContext = createContext(null);
+
+export function createFormatters({ t, language, timezone, today }) {
     const formatTime = instant => toZonedTime(instant, timezone);
     const formatDateLabel = (date, style) => capitalizeText(formatDate(date, style, language));
 
@@ -45,12 +44,5 @@ function createFormatters({ t, language, timezone, today }) {
 
 /** Returns formatters bound to the app's language and the company's time zone. */
 export function useFormat() {
-    const { t, i18n } = useTranslation();
-    const { timezone } = useProfile().company;
-    const today = useToday();
-    const { language } = i18n;
-    return useMemo(
-        () => createFormatters({ t, language, timezone, today }),
-        [t, language, timezone, today],
-    );
+    return useContext(FormatContext);
 }

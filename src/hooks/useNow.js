@@ -1,9 +1,15 @@
-import { MINUTE_MS, toZonedDate } from '@noonbell/domain/dates.js';
-import { useCallback, useEffect, useReducer, useSyncExternalStore } from 'react';
+import { MINUTE_MS } from '@noonbell/domain/dates.js';
+import {
+    createContext,
+    useCallback,
+    useContext,
+    useEffect,
+    useReducer,
+    useSyncExternalStore,
+} from 'react';
 import { useSelector } from 'react-redux';
 import { useServices } from '../services/ServicesContext.js';
 import { selectServerOffsetMs } from '../store/clock/snapshot.slice.js';
-import { useProfile } from './useProfile.js';
 
 /** Returns a function that reads the server's time, as estimated from the phone's clock. */
 export function useServerClock() {
@@ -42,8 +48,9 @@ export function useTimeDerivedValue(deriveValue, intervalMs = MINUTE_MS) {
     return useSyncExternalStore(useTickSubscription(intervalMs), () => deriveValue(getNowMs()));
 }
 
+export const TodayContext = createContext(null);
+
 /** Returns today's date in the company's time zone. */
 export function useToday() {
-    const { company } = useProfile();
-    return useTimeDerivedValue(nowMs => toZonedDate(nowMs, company.timezone));
+    return useContext(TodayContext);
 }

@@ -1,4 +1,5 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import FormatProvider from '../components/common/FormatProvider.js';
 import NotificationAlerts from '../components/notifications/NotificationAlerts.js';
 import { useProfile } from '../hooks/useProfile.js';
 import { stackRoutes } from './routes/index.js';
@@ -10,7 +11,7 @@ const Stack = createNativeStackNavigator();
 export default function MainNavigator() {
     const { isManager } = useProfile();
     return (
-        <>
+        <FormatProvider>
             <Stack.Navigator screenOptions={{ headerShown: false }}>
                 <Stack.Screen name="Tabs" component={TabNavigator} />
                 {stackRoutes
@@ -20,6 +21,6 @@ export default function MainNavigator() {
                     ))}
             </Stack.Navigator>
             <NotificationAlerts />
-        </>
+        </FormatProvider>
     );
 }

@@ -5,7 +5,7 @@ import { createViteConfig } from '../../dev/browser/viteConfig.js';
 
 const CHROMIUM_COMMANDS = ['chromium', 'chromium-browser', 'google-chrome'];
 
-export const PHONE_CONTEXT_OPTIONS = {
+const PHONE_CONTEXT_OPTIONS = {
     viewport: { width: 390, height: 844 },
     locale: 'en-GB',
     timezoneId: 'Europe/Madrid',

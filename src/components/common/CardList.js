@@ -7,6 +7,7 @@ import SectionHeader from '../ui/SectionHeader.js';
 import QueryView from './QueryView.js';
 
 const NO_ITEMS = [];
+const DRAW_DISTANCE = 250;
 // With this FlashList default enabled, an item added at the top would appear out of view.
 const KEEP_SCROLL_OFFSET = { disabled: true };
 
@@ -74,6 +75,7 @@ export default function CardList({
             ListFooterComponent={
                 <View style={footer ? styles.footer : styles.header}>{footer}</View>
             }
+            drawDistance={DRAW_DISTANCE}
             onEndReached={query.loadMore}
             onEndReachedThreshold={1}
             maintainVisibleContentPosition={KEEP_SCROLL_OFFSET}

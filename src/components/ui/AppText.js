@@ -17,7 +17,7 @@ export default function AppText({
         <Text
             maxFontSizeMultiplier={isCompact ? MAX_COMPACT_FONT_SCALE : MAX_FONT_SCALE}
             style={[
-                typography[variant],
+                styles[variant],
                 { color: textColor },
                 isCentered && styles.centered,
                 isTabular && styles.tabular,
@@ -29,6 +29,7 @@ export default function AppText({
 }
 
 const styles = StyleSheet.create({
+    ...typography,
     centered: { textAlign: 'center' },
     tabular: { fontVariant: ['tabular-nums'] },
 });

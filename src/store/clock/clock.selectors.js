@@ -1,6 +1,7 @@
 import { expandClockAction, getClockStatus } from '@noonbell/domain/clock.js';
 import { toEpochMs, toIsoString } from '@noonbell/domain/dates.js';
-import { createSelector } from '@reduxjs/toolkit';
+import { createSelector, lruMemoize } from '@reduxjs/toolkit';
+import { shallowEqual } from 'react-redux';
 import { selectClockQueue } from './queue.slice.js';
 import { selectServerOffsetMs, selectSnapshot } from './snapshot.slice.js';
 
@@ -12,6 +13,7 @@ export const selectPendingEntries = createSelector(
     [selectEntries, selectUnsavedEntry],
     (entries, unsavedEntry) =>
         [...entries, unsavedEntry].filter(entry => entry && !entry.conflictReason),
+    { memoize: lruMemoize, memoizeOptions: { resultEqualityCheck: shallowEqual } },
 );
 
 export const selectConflictEntries = createSelector([selectEntries], entries =>

@@ -1,6 +1,7 @@
+import { copyWithStructuralSharing } from '@reduxjs/toolkit/query';
 import { createDurableList } from '../durableList.js';
 import { selectEmployeeId } from '../session/session.slice.js';
-import { queueChanged } from './queue.slice.js';
+import { queueChanged, selectClockQueue } from './queue.slice.js';
 
 const QUEUE_FORMAT_VERSION = 1;
 
@@ -14,7 +15,9 @@ const updateQueue =
     async (dispatch, getState, { updateStoredQueue }) => {
         const entries = await updateStoredQueue(ownerId, transform);
         if (selectEmployeeId(getState()) === ownerId) {
-            dispatch(queueChanged(entries));
+            // Unchanged entries keep their identity, so that Home does not render again.
+            const shownEntries = selectClockQueue(getState()).entries;
+            dispatch(queueChanged(copyWithStructuralSharing(shownEntries, entries)));
         }
     };
 
