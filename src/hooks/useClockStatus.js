@@ -1,6 +1,7 @@
 import { getClockStatus } from '@noonbell/domain/clock.js';
 import { HOUR_MS, SECOND_MS, toEpochMs, toZonedDate } from '@noonbell/domain/dates.js';
 import { buildWorkPeriods } from '@noonbell/domain/workTime.js';
+import { useDeferredValue } from 'react';
 import { useSelector } from 'react-redux';
 import { selectClockEvents } from '../store/clock/clock.selectors.js';
 import { useServerClock, useTimeDerivedValue } from './useNow.js';
@@ -23,9 +24,8 @@ function getShownDate(events, nowMs, timezone) {
  * and `dayEvents`, the events of today or of the date on which an overnight period began.
  * Time alone causes a render only when the state or the date changes.
  */
-export function useClockStatus() {
+function useStatusOfEvents(events) {
     const { timezone } = useProfile().company;
-    const events = useSelector(selectClockEvents);
     const getNowMs = useServerClock();
     const state = useTimeDerivedValue(nowMs => getClockStatus(events, nowMs).state, SECOND_MS);
     const date = useTimeDerivedValue(nowMs => getShownDate(events, nowMs, timezone));
@@ -35,4 +35,13 @@ export function useClockStatus() {
         .filter(period => period.date === date)
         .flatMap(period => period.events);
     return { state, periods, dayEvents };
+}
+
+export function useClockStatus() {
+    return useStatusOfEvents(useSelector(selectClockEvents));
+}
+
+/** For the parts below the clock card, which follow a tap one frame after the card has shown it. */
+export function useDeferredClockStatus() {
+    return useStatusOfEvents(useDeferredValue(useSelector(selectClockEvents)));
 }

@@ -1,7 +1,7 @@
 import { toZonedDate } from '@noonbell/domain/dates.js';
 import { groupItems } from '@noonbell/domain/lists.js';
 import { useSelector } from 'react-redux';
-import { useClockStatus } from '../../hooks/useClockStatus.js';
+import { useDeferredClockStatus } from '../../hooks/useClockStatus.js';
 import { usePendingCorrections } from '../../hooks/history/usePendingCorrections.js';
 import { useProfile } from '../../hooks/useProfile.js';
 import { selectConflictEntries } from '../../store/clock/clock.selectors.js';
@@ -12,7 +12,7 @@ import PendingCorrectionBanner from './PendingCorrectionBanner.js';
 /** What stands between the person and correct hours: conflicts, missing clock-outs, open requests. */
 export default function ClockAlerts() {
     const { timezone } = useProfile().company;
-    const { periods } = useClockStatus();
+    const { periods } = useDeferredClockStatus();
     const conflictEntries = useSelector(selectConflictEntries);
     const corrections = usePendingCorrections();
     const conflictsByDate = groupItems(conflictEntries, entry =>

@@ -1,12 +1,12 @@
 import { useTranslation } from 'react-i18next';
-import { useClockStatus } from '../../hooks/useClockStatus.js';
+import { useDeferredClockStatus } from '../../hooks/useClockStatus.js';
 import ListGroup from '../ui/ListGroup.js';
 import SectionHeader from '../ui/SectionHeader.js';
 import ClockEventRow from './ClockEventRow.js';
 
 export default function TodayTimeline() {
     const { t } = useTranslation();
-    const { periods, dayEvents } = useClockStatus();
+    const { periods, dayEvents } = useDeferredClockStatus();
     // Pending events of earlier days stay visible until they are sent.
     const events = periods
         .flatMap(period => period.events)

@@ -1,5 +1,5 @@
 import { MINUTE_MS, SECOND_MS } from '@noonbell/domain/dates.js';
-import { useEffect } from 'react';
+import { useDeferredValue, useEffect } from 'react';
 import { useSelector } from 'react-redux';
 import { useServices } from '../../services/ServicesContext.js';
 import { selectClockEvents } from '../../store/clock/clock.selectors.js';
@@ -20,7 +20,9 @@ export function useHistoryQuery(endpoint, queryArgs) {
     const query = useCachedQuery(endpoint, queryArgs, {
         pollingInterval: employeeId ? MINUTE_MS : 0,
     });
-    const clockEvents = useSelector(state => (employeeId ? NO_EVENTS : selectClockEvents(state)));
+    const clockEvents = useDeferredValue(
+        useSelector(state => (employeeId ? NO_EVENTS : selectClockEvents(state))),
+    );
     const now = useTimeDerivedValue(nowMs => nowMs - (nowMs % TIME_STEP_MS), TIME_STEP_MS);
     const { refetch } = query;
 
