@@ -1,7 +1,7 @@
-import { useNavigation } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
+import { useCloseScreen } from '../../hooks/useCloseScreen.js';
 import { showErrorToast, showToast } from '../../utils/toast.js';
 import DiscardGuard from '../common/DiscardGuard.js';
 import ScreenLayout from '../common/ScreenLayout.js';
@@ -21,16 +21,16 @@ export default function ScheduleFormLayout({
     ...headerProps
 }) {
     const { t } = useTranslation();
-    const navigation = useNavigation();
+    const closeScreen = useCloseScreen();
     const [deletionStep, setDeletionStep] = useState('idle');
     const isDeleted = deletionStep === 'deleted';
 
     // Leaves after the render that removes DiscardGuard.
     useEffect(() => {
         if (isDeleted) {
-            navigation.goBack();
+            closeScreen();
         }
-    }, [isDeleted, navigation]);
+    }, [isDeleted, closeScreen]);
 
     async function handleDelete() {
         setDeletionStep('deleting');

@@ -1,5 +1,4 @@
 import { correctionInputSchema } from '@noonbell/domain/schemas/corrections.js';
-import { useNavigation } from '@react-navigation/native';
 import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDispatch } from 'react-redux';
@@ -7,6 +6,7 @@ import { v4 as generateUuid } from 'uuid';
 import { resolveConflicts } from '../../store/clock/clock.thunks.js';
 import { correctionsApi } from '../../store/history/corrections.api.js';
 import { showErrorToast, showToast } from '../../utils/toast.js';
+import { useCloseScreen } from '../useCloseScreen.js';
 import { useToday } from '../useNow.js';
 import { useSchemaForm } from '../useSchemaForm.js';
 import { useCorrectionDraft } from './useCorrectionDraft.js';
@@ -40,7 +40,7 @@ function getDefaultReason(t, { conflicts, isClockOutMissing }) {
 export function useCorrectionForm(params) {
     const { t } = useTranslation();
     const dispatch = useDispatch();
-    const navigation = useNavigation();
+    const closeScreen = useCloseScreen();
     const today = useToday();
     const getRequestId = useRequestId();
     const { formatCorrectionStatus } = useHistoryFormat();
@@ -75,9 +75,7 @@ export function useCorrectionForm(params) {
             const conflictIds = params.conflicts.map(conflict => conflict.id);
             await dispatch(resolveConflicts(conflictIds)).catch(showErrorToast);
         }
-        if (navigation.isFocused()) {
-            navigation.goBack();
-        }
+        closeScreen();
     }
 
     return { form, draftQuery };

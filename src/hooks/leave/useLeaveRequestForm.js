@@ -1,7 +1,6 @@
 import { MAX_FILE_BYTES } from '@noonbell/domain/limits.js';
 import { defineRule } from '@noonbell/domain/schemas/common.js';
 import { newLeaveRequestSchema } from '@noonbell/domain/schemas/leave.js';
-import { useNavigation } from '@react-navigation/native';
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDispatch } from 'react-redux';
@@ -9,6 +8,7 @@ import { v4 as generateUuid } from 'uuid';
 import { z } from 'zod';
 import { sendLeaveRequest } from '../../store/leave/leave.api.js';
 import { showToast } from '../../utils/toast.js';
+import { useCloseScreen } from '../useCloseScreen.js';
 import { useSchemaForm } from '../useSchemaForm.js';
 
 const EMPTY_VALUES = {
@@ -44,7 +44,7 @@ function createFormSchema(leaveTypes) {
 export function useLeaveRequestForm(leaveTypes) {
     const { t } = useTranslation();
     const dispatch = useDispatch();
-    const navigation = useNavigation();
+    const closeScreen = useCloseScreen();
     const [id] = useState(() => generateUuid());
     const schema = useMemo(() => createFormSchema(leaveTypes), [leaveTypes]);
 
@@ -56,9 +56,7 @@ export function useLeaveRequestForm(leaveTypes) {
                 name: approverName,
             }),
         });
-        if (navigation.isFocused()) {
-            navigation.goBack();
-        }
+        closeScreen();
     }
 
     return useSchemaForm({

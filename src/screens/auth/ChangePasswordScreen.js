@@ -8,12 +8,14 @@ import DiscardGuard from '../../components/common/DiscardGuard.js';
 import ScreenLayout from '../../components/common/ScreenLayout.js';
 import SubmitButton from '../../components/common/SubmitButton.js';
 import Banner from '../../components/ui/Banner.js';
+import { useCloseScreen } from '../../hooks/useCloseScreen.js';
 import { useProfile } from '../../hooks/useProfile.js';
 import { useSchemaForm } from '../../hooks/useSchemaForm.js';
 import { changePassword } from '../../store/auth/account.thunks.js';
 import { showToast } from '../../utils/toast.js';
 
-export default function ChangePasswordScreen({ navigation }) {
+export default function ChangePasswordScreen() {
+    const closeScreen = useCloseScreen();
     const { t } = useTranslation();
     const dispatch = useDispatch();
     const { email } = useProfile().account;
@@ -24,7 +26,7 @@ export default function ChangePasswordScreen({ navigation }) {
         async onSubmit(values) {
             await dispatch(changePassword(values));
             showToast({ title: t('auth.change.done') });
-            navigation.goBack();
+            closeScreen();
         },
     });
 

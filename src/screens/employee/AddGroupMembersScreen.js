@@ -3,11 +3,13 @@ import { useTranslation } from 'react-i18next';
 import PeopleSelection from '../../components/chat/PeopleSelection.js';
 import ScreenLayout from '../../components/common/ScreenLayout.js';
 import Button from '../../components/ui/Button.js';
+import { useCloseScreen } from '../../hooks/useCloseScreen.js';
 import { chatApi } from '../../store/chat/chat.api.js';
 import { showErrorToast } from '../../utils/toast.js';
 
 /** Route params: {id, memberIds}, the group and its current members. */
-export default function AddGroupMembersScreen({ navigation, route }) {
+export default function AddGroupMembersScreen({ route }) {
+    const closeScreen = useCloseScreen();
     const { t } = useTranslation();
     const [people, setPeople] = useState([]);
     const [addGroupMembers, { isLoading }] = chatApi.useAddGroupMembersMutation();
@@ -17,8 +19,8 @@ export default function AddGroupMembersScreen({ navigation, route }) {
         const { error } = await addGroupMembers({ id: route.params.id, memberIds });
         if (error) {
             showErrorToast(error);
-        } else if (navigation.isFocused()) {
-            navigation.goBack();
+        } else {
+            closeScreen();
         }
     }
 

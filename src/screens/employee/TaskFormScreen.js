@@ -10,18 +10,20 @@ import ChipField from '../../components/tasks/ChipField.js';
 import ProjectField from '../../components/tasks/ProjectField.js';
 import { PRIORITY_APPEARANCE } from '../../components/tasks/taskAppearance.js';
 import { useTaskForm } from '../../hooks/tasks/useTaskForm.js';
+import { useCloseScreen } from '../../hooks/useCloseScreen.js';
 import { useProfile } from '../../hooks/useProfile.js';
 import { showToast } from '../../utils/toast.js';
 
 /** route.params are those of useTaskForm. */
-export default function TaskFormScreen({ navigation, route }) {
+export default function TaskFormScreen({ route }) {
+    const closeScreen = useCloseScreen();
     const { t } = useTranslation();
     const { employee } = useProfile();
     const mode = route.params.task ? 'editTask' : 'newTask';
 
     function handleSaved() {
         showToast({ title: t(`tasks.${mode}.done`) });
-        navigation.goBack();
+        closeScreen();
     }
 
     const { form, project, assignee, setProject, setAssignee } = useTaskForm(

@@ -6,12 +6,14 @@ import FormDateTimeField from '../../components/calendar/FormDateTimeField.js';
 import ScheduleFormLayout from '../../components/calendar/ScheduleFormLayout.js';
 import ShiftFields from '../../components/calendar/ShiftFields.js';
 import { useShiftSaving } from '../../hooks/calendar/useShiftSaving.js';
+import { useCloseScreen } from '../../hooks/useCloseScreen.js';
 import { useProfile } from '../../hooks/useProfile.js';
 import { useSchemaForm } from '../../hooks/useSchemaForm.js';
 import { calendarApi } from '../../store/calendar/calendar.api.js';
 
 /** Route params: `selector` of one shift or a group, its current `shift`, and `subtitle`, whose it is. */
-export default function EditShiftScreen({ navigation, route }) {
+export default function EditShiftScreen({ route }) {
+    const closeScreen = useCloseScreen();
     const { t } = useTranslation();
     const { selector, shift, subtitle } = route.params;
     const { startDate, startTime, endTime } = toWallClock(shift, useProfile().company.timezone);
@@ -23,7 +25,7 @@ export default function EditShiftScreen({ navigation, route }) {
         defaultValues: { date: startDate, startTime, endTime, label: shift.label },
         async onSubmit(values) {
             await saveShifts(updateShifts, { ...values, selector });
-            navigation.goBack();
+            closeScreen();
         },
     });
     const deletion = {

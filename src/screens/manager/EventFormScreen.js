@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { v4 as generateUuid } from 'uuid';
 import EventFields from '../../components/calendar/EventFields.js';
 import ScheduleFormLayout from '../../components/calendar/ScheduleFormLayout.js';
+import { useCloseScreen } from '../../hooks/useCloseScreen.js';
 import { useProfile } from '../../hooks/useProfile.js';
 import { useSchemaForm } from '../../hooks/useSchemaForm.js';
 import { calendarApi } from '../../store/calendar/calendar.api.js';
@@ -37,7 +38,8 @@ function buildDefaultValues({ event, date, teamId }, { employee, company }) {
 }
 
 /** Route params: {event} to edit one, or {date, teamId} to add one. */
-export default function EventFormScreen({ navigation, route }) {
+export default function EventFormScreen({ route }) {
+    const closeScreen = useCloseScreen();
     const { t } = useTranslation();
     const profile = useProfile();
     const { event } = route.params;
@@ -52,7 +54,7 @@ export default function EventFormScreen({ navigation, route }) {
         async onSubmit(values) {
             await saveEvent(values).unwrap();
             showToast({ title: t('calendar.eventSaved') });
-            navigation.goBack();
+            closeScreen();
         },
     });
     const deletion = event && {

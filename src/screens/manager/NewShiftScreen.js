@@ -7,11 +7,13 @@ import ShiftDatesField from '../../components/calendar/ShiftDatesField.js';
 import ShiftFields from '../../components/calendar/ShiftFields.js';
 import ShiftPeopleField from '../../components/calendar/ShiftPeopleField.js';
 import { useShiftSaving } from '../../hooks/calendar/useShiftSaving.js';
+import { useCloseScreen } from '../../hooks/useCloseScreen.js';
 import { useSchemaForm } from '../../hooks/useSchemaForm.js';
 import { calendarApi } from '../../store/calendar/calendar.api.js';
 
 /** Route params: {date, people?}, the initial selection. */
-export default function NewShiftScreen({ navigation, route }) {
+export default function NewShiftScreen({ route }) {
+    const closeScreen = useCloseScreen();
     const { t } = useTranslation();
     const { date, people = [] } = route.params;
     const [createShifts] = calendarApi.useCreateShiftsMutation();
@@ -27,7 +29,7 @@ export default function NewShiftScreen({ navigation, route }) {
         },
         async onSubmit(values) {
             await saveShifts(createShifts, values);
-            navigation.goBack();
+            closeScreen();
         },
     });
     const [employeeIds, dates] = useWatch({

@@ -7,13 +7,15 @@ import FormFooter from '../../components/common/FormFooter.js';
 import FormTextField from '../../components/common/FormTextField.js';
 import ScreenLayout from '../../components/common/ScreenLayout.js';
 import ChipField from '../../components/tasks/ChipField.js';
+import { useCloseScreen } from '../../hooks/useCloseScreen.js';
 import { useProfile } from '../../hooks/useProfile.js';
 import { useSchemaForm } from '../../hooks/useSchemaForm.js';
 import { useCreateProjectMutation, useUpdateProjectMutation } from '../../store/tasks/tasks.api.js';
 import { showToast } from '../../utils/toast.js';
 
 /** Edits route.params.project, or creates a project without it. */
-export default function ProjectFormScreen({ navigation, route }) {
+export default function ProjectFormScreen({ route }) {
+    const closeScreen = useCloseScreen();
     const { t } = useTranslation();
     const { teams } = useProfile();
     const [createProject] = useCreateProjectMutation();
@@ -30,7 +32,7 @@ export default function ProjectFormScreen({ navigation, route }) {
             : createProject(values);
         await request.unwrap();
         showToast({ title: t(`tasks.${mode}.done`) });
-        navigation.goBack();
+        closeScreen();
     }
 
     const form = useSchemaForm({

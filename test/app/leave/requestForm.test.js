@@ -1,6 +1,6 @@
 import { MAX_FILE_BYTES } from '@noonbell/domain/limits.js';
 import { fireEvent, screen } from '@testing-library/react-native';
-import { pressControl, renderApp } from '../../support/app/renderApp.js';
+import { advanceTime, pressControl, renderApp } from '../../support/app/renderApp.js';
 import { createFakeServices } from '../../support/fakeServices.js';
 
 const SICK_NOTE = { uri: 'file:///note.pdf', name: 'note.pdf', type: 'application/pdf', size: 900 };
@@ -127,4 +127,16 @@ test('no day count is shown while the holidays are unknown', async () => {
     await pressDates(8, 12);
 
     expect(screen.getByText('Could not count the days yet')).toBeOnTheScreen();
+});
+
+test('a request that fails after the form was left is still reported', async () => {
+    await openRequestForm();
+    await pressDates(8);
+    api.injectFault('POST /leave-requests', { delayMs: 5000, rawReply: { status: 504, text: '' } });
+    await pressControl('Send request');
+    await pressControl('Back');
+
+    await advanceTime(5000);
+
+    expect(screen.getByText(/Could not reach the server/)).toBeOnTheScreen();
 });
