@@ -46,7 +46,9 @@ async function connectDemoCompany(context, connection) {
 // Runs before the server listens, so the logins work as soon as GET /health does.
 async function prepareDemo(variables, ssoConnection) {
     const context = await createContext(loadConfig(variables));
-    await seedDemoCompany(context);
+    if (!(await context.db.selectFrom('companies').select('id').executeTakeFirst())) {
+        await seedDemoCompany(context);
+    }
     await connectDemoCompany(context, ssoConnection);
     await closeContext(context);
 }

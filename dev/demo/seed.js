@@ -7,12 +7,15 @@ import { COMPANY_NAME, ROSTER, TEAMS } from './roster.js';
 
 const SEEDS_DIRECTORY = new URL('./seeds/', import.meta.url);
 
+export const DEMO_LOGINS = JSON.parse(
+    await readFile(new URL('./logins.json', import.meta.url), 'utf8'),
+);
+
 async function insertPeople(db, { company, teams, today }) {
-    const logins = JSON.parse(await readFile(new URL('./logins.json', import.meta.url), 'utf8'));
     const people = {};
     for (const [index, person] of ROSTER.entries()) {
         const email = `${person.key}@example.com`;
-        const login = logins.find(candidate => candidate.email === email);
+        const login = DEMO_LOGINS.find(candidate => candidate.email === email);
         const team = teams[person.teamName];
         const isManager = team.managerKey === person.key;
         const employee = await insertEmployee(db, {
@@ -55,14 +58,11 @@ async function insertCompany({ db, clock }) {
 }
 
 /**
- * Creates the demo company in a database that has no company. Each file in seeds/ then adds a
- * feature's data, in name order, through its default export (context, {company, teams, people, today}).
+ * Creates the demo company. Each file in seeds/ then adds a feature's data, in name order, through
+ * its default export (context, {company, teams, people, today}).
  */
 export async function seedDemoCompany(rootContext) {
     await runInTransaction(rootContext, async context => {
-        if (await context.db.selectFrom('companies').select('id').executeTakeFirst()) {
-            return;
-        }
         const demo = await insertCompany(context);
         const fileNames = (await readdir(SEEDS_DIRECTORY)).filter(name => name.endsWith('.js'));
         for (const fileName of fileNames.sort()) {

@@ -1,4 +1,4 @@
-import { DAY_MS, HOUR_MS } from '@noonbell/domain/dates.js';
+import { DAY_MS, HOUR_MS, toZonedDate } from '@noonbell/domain/dates.js';
 import { sql } from 'kysely';
 
 const UNREAD_AGE_MS = 2 * DAY_MS;
@@ -26,16 +26,21 @@ const COMMENT_CAUSES = sql`
     join tasks on tasks.id = task_id
 `;
 
-function selectNextEventCauses(now, timezone) {
-    return sql`(
-        select distinct on (employees.id) employees.id, created_by, 'event_added',
-            jsonb_build_object('title', title, 'date', (start_at at time zone ${timezone})::date),
+async function selectNextEventCauses(db, { now, timezone }) {
+    const event = await db
+        .selectFrom('calendarEvents')
+        .select(['id', 'startAt'])
+        .where('startAt', '>', now)
+        .orderBy('startAt')
+        .executeTakeFirstOrThrow();
+    return sql`
+        select employees.id, created_by, 'event_added',
+            jsonb_build_object('title', title, 'date', ${toZonedDate(event.startAt, timezone)}::text),
             calendar_events.id, ${new Date(now - EVENT_NOTICE_AGE_MS)}::timestamptz
         from calendar_events
         join employees using (team_id)
-        where start_at > ${now}
-        order by employees.id, start_at
-    )`;
+        where calendar_events.id = ${event.id}
+    `;
 }
 
 /** Adds the notifications of records that earlier seeds inserted directly. None of them is mailed. */
@@ -45,7 +50,7 @@ export default async function seedNotifications({ db, clock }, { company }) {
         LEAVE_CAUSES,
         ASSIGNMENT_CAUSES,
         COMMENT_CAUSES,
-        selectNextEventCauses(now, company.timezone),
+        await selectNextEventCauses(db, { now, timezone: company.timezone }),
     ];
     await sql`
         insert into notifications (id, employee_id, kind, params, target_id, created_at)
