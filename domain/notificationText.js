@@ -21,6 +21,7 @@ const TEMPLATES = {
         ],
         shifts_added: ['New on your schedule', '{actorName} scheduled you for {period}'],
         shift_changed: ['Shift changed', '{actorName} changed your shift on {day}'],
+        shift_moved: ['Shift moved', '{actorName} moved your shift from {previousDay} to {day}'],
         shift_removed: ['Shift removed', '{actorName} removed your shift on {day}'],
         event_added: ['New team event', '{actorName} added “{title}” on {day}'],
         event_changed: ['Event changed', '{actorName} changed “{title}” on {day}'],
@@ -50,6 +51,10 @@ const TEMPLATES = {
         ],
         shifts_added: ['Novedades en tu horario', '{actorName} te ha asignado turno: {period}'],
         shift_changed: ['Turno modificado', '{actorName} ha cambiado tu turno del {day}'],
+        shift_moved: [
+            'Turno trasladado',
+            '{actorName} ha pasado tu turno del {previousDay} al {day}',
+        ],
         shift_removed: ['Turno eliminado', '{actorName} ha eliminado tu turno del {day}'],
         event_added: ['Nuevo evento de equipo', '{actorName} ha añadido «{title}» el {day}'],
         event_changed: ['Evento modificado', '{actorName} ha cambiado «{title}» del {day}'],
@@ -78,6 +83,7 @@ export function describeNotification(notification, language) {
     const values = {
         ...params,
         day: params.date && formatDate(params.date, 'long', language),
+        previousDay: params.previousDate && formatDate(params.previousDate, 'long', language),
         period: params.startDate && formatDateRange(params.startDate, params.endDate, language),
     };
     const [title, body] = templates.map(template =>

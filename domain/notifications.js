@@ -22,6 +22,7 @@ export const NOTIFICATION_KINDS = {
     correction_rejected: { ...CORRECTION, params: ['actorName', 'date'] },
     shifts_added: { ...SCHEDULE, params: ['actorName', 'startDate', 'endDate'] },
     shift_changed: { ...SCHEDULE, params: ['actorName', 'date'] },
+    shift_moved: { ...SCHEDULE, params: ['actorName', 'previousDate', 'date'] },
     shift_removed: { ...SCHEDULE, params: ['actorName', 'date'] },
     event_added: { ...SCHEDULE, params: ['actorName', 'date', 'title'] },
     event_changed: { ...SCHEDULE, params: ['actorName', 'date', 'title'] },

@@ -131,8 +131,9 @@ test('an all-day event keeps its dates on a phone in another time zone', async (
     await expect(getButton(page, 'Stocktake All day')).toHaveCount(2);
     await getButton(page, 'Stocktake All day').first().click();
     await getButton(page, 'Edit event').click();
-    await expect(getButton(page, /^Start date: Mon/)).toBeVisible();
-    await expect(getButton(page, /^End date: Tue/)).toBeVisible();
+    const formatDay = offset => formatDate(addDays(getNextMonday(), offset), 'dayMonthShort', 'en');
+    await expect(getButton(page, /^Start date/)).toContainText(formatDay(0));
+    await expect(getButton(page, /^End date/)).toContainText(formatDay(1));
 });
 
 test("a colleague's leave shows as Absent with its status", async ({ server, openApp }) => {

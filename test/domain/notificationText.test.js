@@ -7,6 +7,7 @@ import { describeNotification } from '@noonbell/domain/notificationText.js';
 const PARAM_VALUES = {
     actorName: 'Eva Lund',
     date: '2027-02-08',
+    previousDate: '2027-02-06',
     startDate: '2027-02-08',
     endDate: '2027-02-12',
     title: 'Inventory',

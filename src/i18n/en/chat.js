@@ -53,6 +53,7 @@ export default {
         done: 'You left the group',
     },
     errors: {
+        chat_rate_limited: 'You are sending too fast. Wait a minute and try again.',
         group_too_small: 'A group needs at least 3 members, including you.',
         group_too_large: 'A group can have {{maxMembers, number}} members at most.',
         unknown_member: 'Someone you picked is no longer in your company.',

@@ -52,6 +52,7 @@ export default {
         done: 'Has salido del grupo',
     },
     errors: {
+        chat_rate_limited: 'Estás enviando demasiado rápido. Espera un minuto y reinténtalo.',
         group_too_small: 'Un grupo necesita al menos 3 miembros, contándote a ti.',
         group_too_large: 'Un grupo puede tener {{maxMembers, number}} miembros como máximo.',
         unknown_member: 'Una de las personas elegidas ya no está en tu empresa.',

@@ -187,7 +187,10 @@ describe('changing', () => {
         await putShift(`/shifts/${id}`, { date: TUESDAY });
 
         assert.deepEqual(await listNotifications(), [
-            { kind: 'shift_changed', params: { actorName: 'Marta Ruiz', date: TUESDAY } },
+            {
+                kind: 'shift_moved',
+                params: { actorName: 'Marta Ruiz', previousDate: MONDAY, date: TUESDAY },
+            },
         ]);
     });
 

@@ -6,6 +6,7 @@ import { listDates } from '@noonbell/domain/dates.js';
 import readExcelFile from 'read-excel-file/node';
 import { insertRow } from '../../../dev/server/records.js';
 import { createTemporaryPath, runAdminCommand } from '../../support/admin.js';
+import { insertAbsence, insertShift } from '../../support/calendarFixtures.js';
 import { createCompany, createTeam, updateEmployee } from '../../support/fixtures.js';
 import { createHistoryClient } from '../../support/historyClient.js';
 import { setUpTestServer } from '../../support/server.js';
@@ -204,4 +205,18 @@ test('a malformed month is refused with an example', async () => {
 
     assert.equal(result.exitCode, 1);
     assert.match(result.stderr, /YYYY-MM, such as 2027-01/);
+});
+
+test('leave on a weekend shift is exported with its type and no days', async () => {
+    await insertShift(server.context, employee, {
+        start: '2027-01-16T08:00:00Z',
+        end: '2027-01-16T16:00:00Z',
+    });
+    await insertAbsence(server.context, employee, { startDate: '2027-01-16' });
+
+    const readColumns = await exportWorkbook();
+
+    const [[leaveDays, leaveType]] = readColumns('Days', 'Leave days', 'Leave type');
+    assert.equal(leaveDays, 0);
+    assert.match(leaveType, /^Sick/);
 });

@@ -151,3 +151,19 @@ test("the leave calendar has the caller's absences only", async () => {
         [id],
     );
 });
+
+test("a manager's team absences include a direct report in another team", async () => {
+    const { team } = await createTeam(server.context, scenario.company, {
+        name: 'Spa',
+        managerName: 'Leo Marsh',
+    });
+    await updateEmployee(server.context, scenario.employee, { teamId: team.id });
+    const { id } = await insertRequest();
+
+    const { body } = await callRoute(scenario.manager, ABSENCES_ROUTE, scenario.team.id);
+
+    assert.deepEqual(
+        body.items.map(absence => absence.id),
+        [id],
+    );
+});

@@ -48,15 +48,32 @@ export async function announceAddedShifts(context, actor, shifts) {
     await invalidateShiftViews(context, [...datesByEmployeeId.keys()]);
 }
 
-/** kind is 'shift_changed' or 'shift_removed'. All of shifts have the same start. */
-export async function announceShiftChange(context, actor, { kind, shifts }) {
+async function announceShifts(context, actor, { kind, shifts, params }) {
+    const employeeIds = shifts.map(shift => shift.employeeId);
+    const date = toZonedDate(shifts[0].start, actor.timezone);
+    const notification = { employeeIds, kind, params: { date, ...params }, targetId: shifts[0].id };
+    await notifyOthers(context, actor, notification);
+    await invalidateShiftViews(context, employeeIds);
+}
+
+/** All of shifts have the same start, and had previousStart before the change. */
+export async function announceChangedShifts(context, actor, { shifts, previousStart }) {
     if (shifts.length === 0) {
         return;
     }
-    const employeeIds = shifts.map(shift => shift.employeeId);
-    const params = { date: toZonedDate(shifts[0].start, actor.timezone) };
-    await notifyOthers(context, actor, { employeeIds, kind, params, targetId: shifts[0].id });
-    await invalidateShiftViews(context, employeeIds);
+    const previousDate = toZonedDate(previousStart, actor.timezone);
+    const hasMoved = previousDate !== toZonedDate(shifts[0].start, actor.timezone);
+    const change = hasMoved
+        ? { kind: 'shift_moved', params: { previousDate } }
+        : { kind: 'shift_changed' };
+    await announceShifts(context, actor, { ...change, shifts });
+}
+
+/** All of shifts have the same start. */
+export async function announceRemovedShifts(context, actor, shifts) {
+    if (shifts.length > 0) {
+        await announceShifts(context, actor, { kind: 'shift_removed', shifts });
+    }
 }
 
 export async function announceEventChange(context, actor, { kind, event }) {

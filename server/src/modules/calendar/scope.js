@@ -1,4 +1,8 @@
-import { assertTeamVisible, listActorTeamIds } from '../people/teamAccess.js';
+import {
+    assertTeamVisible,
+    includesDirectReports,
+    listActorTeamIds,
+} from '../people/teamAccess.js';
 import { listTeamMembers } from './memberQueries.js';
 
 /**
@@ -13,12 +17,10 @@ export async function resolveScope(db, actor, { teamId, search }) {
         return { teamIds: actorTeamIds, members, employeeIds: [actor.id] };
     }
     assertTeamVisible(actorTeamIds, teamId);
-    // A direct report in another team would otherwise be on none of the manager's calendars.
-    const includesReports = isManager && teamId === actor.teamId;
     const members = await listTeamMembers(db, actor, {
         teamId,
         actorTeamIds,
-        includesReports,
+        includesReports: includesDirectReports(actor, teamId),
         search,
     });
     return { teamIds: [teamId], members, employeeIds: members.map(member => member.id) };

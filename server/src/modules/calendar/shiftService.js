@@ -3,7 +3,11 @@ import { addDays, getInstantRange } from '@noonbell/domain/dates.js';
 import { getShiftInterval, getWeekRange, moveToNextWeek } from '@noonbell/domain/schedule.js';
 import { runInTransaction } from '../../database/transaction.js';
 import { NotFoundError, RequestError } from '../../errors.js';
-import { announceAddedShifts, announceShiftChange } from './announcements.js';
+import {
+    announceAddedShifts,
+    announceChangedShifts,
+    announceRemovedShifts,
+} from './announcements.js';
 import { listGroupShifts } from './calendarService.js';
 import { applyClashPolicy, detectClashes } from './clashes.js';
 import { listSchedulablePeople } from './memberQueries.js';
@@ -115,7 +119,10 @@ export function updateShifts(rootContext, actor, { selector, label, onClash, ...
         const accepted = applyClashPolicy(proposals, { onClash, timezone });
         const ids = accepted.map(shift => shift.id);
         await queries.updateShifts(context.db, ids, changes);
-        await announceShiftChange(context, actor, { kind: 'shift_changed', shifts: accepted });
+        await announceChangedShifts(context, actor, {
+            shifts: accepted,
+            previousStart: shifts[0].start,
+        });
         return {
             savedCount: accepted.length,
             skippedCount: proposals.length - accepted.length,
@@ -129,7 +136,7 @@ export function deleteShifts(rootContext, actor, selector) {
         const shifts = await requireEditableShifts(context.db, actor, selector);
         const ids = shifts.map(shift => shift.id);
         await queries.deleteShifts(context.db, ids);
-        await announceShiftChange(context, actor, { kind: 'shift_removed', shifts });
+        await announceRemovedShifts(context, actor, shifts);
         return { ok: true };
     });
 }

@@ -12,6 +12,6 @@ export async function consumeRateLimit(actor, action) {
         await limiter.consume(`${action}:${actor.id}`);
     } catch {
         const message = `At most ${MAX_ACTIONS_PER_MINUTE} ${action} calls per minute are allowed`;
-        throw new RequestError(429, 'rate_limited', message);
+        throw new RequestError(429, 'chat_rate_limited', message);
     }
 }

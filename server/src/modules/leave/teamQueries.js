@@ -5,15 +5,15 @@ import { buildCursorFilter } from './paging.js';
 
 const MAX_NAMED_COLLEAGUES = 3;
 
-/** Selects teamAbsenceSchema for the active members and the manager of a team. */
-function buildTeamAbsenceSelect({ teamId, startDate, endDate }) {
+/** Selects teamAbsenceSchema for a team's active members, its manager, and the reports of managerId. */
+function buildTeamAbsenceSelect({ teamId, managerId = null, startDate, endDate }) {
     return sql`
         select request.id, request.employee_id, employees.full_name, request.start_date,
             request.end_date, request.start_half, request.end_half, request.status
         from employees
         join leave_requests request on request.employee_id = employees.id
         where employees.active
-            and ${buildTeamMemberCondition(teamId)}
+            and (${buildTeamMemberCondition(teamId)} or employees.manager_id = ${managerId})
             and request.status in ('pending', 'approved')
             and request.end_date >= ${startDate} and request.start_date <= ${endDate}
     `;

@@ -1,18 +1,27 @@
-import { assertTeamVisible, listActorTeamIds } from '../people/teamAccess.js';
+import {
+    assertTeamVisible,
+    includesDirectReports,
+    listActorTeamIds,
+} from '../people/teamAccess.js';
 import { listHolidays } from './absences.js';
 import { buildLeavePage } from './paging.js';
 import * as queries from './teamQueries.js';
 
-export async function listTeamAbsences({ db }, actor, query) {
+async function resolveFilter(db, actor, query) {
     assertTeamVisible(await listActorTeamIds(db, actor), query.teamId);
-    const rows = await queries.listTeamAbsences(db, { ...query, limit: query.limit + 1 });
+    return { ...query, managerId: includesDirectReports(actor, query.teamId) ? actor.id : null };
+}
+
+export async function listTeamAbsences({ db }, actor, query) {
+    const filter = await resolveFilter(db, actor, query);
+    const rows = await queries.listTeamAbsences(db, { ...filter, limit: query.limit + 1 });
     return buildLeavePage(rows, query.limit);
 }
 
 export async function getAbsenceCounts({ db }, actor, query) {
-    assertTeamVisible(await listActorTeamIds(db, actor), query.teamId);
+    const filter = await resolveFilter(db, actor, query);
     const [days, holidays] = await Promise.all([
-        queries.countTeamAbsencesByDate(db, query),
+        queries.countTeamAbsencesByDate(db, filter),
         listHolidays(db, actor.companyId, query),
     ]);
     return { days, holidays };

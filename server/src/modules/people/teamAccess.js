@@ -11,3 +11,8 @@ export function assertTeamVisible(actorTeamIds, teamId) {
         throw new NotFoundError('Team');
     }
 }
+
+/** A manager's own team also shows their direct reports in other teams, who would appear nowhere else. */
+export function includesDirectReports(actor, teamId) {
+    return actor.role === 'manager' && teamId === actor.teamId;
+}
