@@ -1,7 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet } from 'react-native';
-import { spacing } from '../../theme/tokens.js';
-import ChipGroup from '../ui/ChipGroup.js';
+import FilterChips from '../ui/FilterChips.js';
 import SplitRow from '../ui/SplitRow.js';
 import StatTile from '../ui/StatTile.js';
 import { ATTENDANCE_STATUSES, filterRows } from './attendanceStatuses.js';
@@ -50,25 +48,12 @@ export default function AttendanceSummary({ rows, filter, onFilterChange }) {
                     </SplitRow>
                 ))}
             </SplitRow>
-            <ScrollView
-                horizontal
-                showsHorizontalScrollIndicator={false}
-                keyboardShouldPersistTaps="handled"
-                style={styles.chips}
-                contentContainerStyle={styles.chipsContent}
-            >
-                <ChipGroup
-                    label={t('attendance.filter')}
-                    options={chipOptions}
-                    value={filter}
-                    onChange={onFilterChange}
-                />
-            </ScrollView>
+            <FilterChips
+                label={t('attendance.filter')}
+                options={chipOptions}
+                value={filter}
+                onChange={onFilterChange}
+            />
         </>
     );
 }
-
-const styles = StyleSheet.create({
-    chips: { marginHorizontal: -spacing.lg },
-    chipsContent: { paddingHorizontal: spacing.lg },
-});

@@ -5,6 +5,7 @@ import { useFormat } from '../../hooks/useFormat.js';
 import { useToday } from '../../hooks/useNow.js';
 import { calendarApi } from '../../store/calendar/calendar.api.js';
 import MonthGrid from '../common/MonthGrid.js';
+import Icon from '../ui/Icon.js';
 import EntryMarks from './EntryMarks.js';
 import MonthDayCell from './MonthDayCell.js';
 
@@ -37,6 +38,7 @@ export default function MonthOverview({ teamId, date, onDateChange }) {
     const legend = [
         {
             label: t(teamId ? 'calendar.legend.shiftCount' : 'calendar.legend.shiftStart'),
+            marker: teamId && <Icon name="account" size={14} color="schedule" />,
             color: 'schedule',
         },
         ...LEGEND_KINDS.map(kind => ({

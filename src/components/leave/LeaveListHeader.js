@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { usePendingCounts } from '../../hooks/approvals/usePendingCounts.js';
-import ChipGroup from '../ui/ChipGroup.js';
+import FilterChips from '../ui/FilterChips.js';
 import ListGroup from '../ui/ListGroup.js';
 import ListRow from '../ui/ListRow.js';
 import SectionHeader from '../ui/SectionHeader.js';
@@ -41,7 +41,7 @@ export default function LeaveListHeader({ summary, filter, onFilterChange }) {
             {totalCount > 0 && (
                 <>
                     <SectionHeader title={t('leave.myRequests')} />
-                    <ChipGroup
+                    <FilterChips
                         label={t('leave.filter.label')}
                         options={options}
                         value={filter}

@@ -1,6 +1,6 @@
 import { TASK_STATUSES, countTasks } from '@noonbell/domain/tasks.js';
 import { useTranslation } from 'react-i18next';
-import ChipGroup from '../ui/ChipGroup.js';
+import FilterChips from '../ui/FilterChips.js';
 
 /** value is a status or 'all'. */
 export default function StatusFilter({ taskCounts, value, onChange }) {
@@ -15,6 +15,11 @@ export default function StatusFilter({ taskCounts, value, onChange }) {
     }));
     const options = [{ value: 'all', label: t('tasks.allTasks') }, ...statusOptions];
     return (
-        <ChipGroup label={t('tasks.status')} options={options} value={value} onChange={onChange} />
+        <FilterChips
+            label={t('tasks.status')}
+            options={options}
+            value={value}
+            onChange={onChange}
+        />
     );
 }

@@ -31,6 +31,13 @@ export default {
     },
     tabs: { Home: 'Home', Calendar: 'Calendar', Chat: 'Chat', Tasks: 'Tasks', Me: 'Me' },
     unreadTab: '{{name}}, {{count}} unread',
+    links: {
+        TimeHistory: { title: 'Time history', subtitle: 'Hours, breaks and overtime' },
+        Leave: { title: 'Leave', subtitle: 'Allowance and requests' },
+        TeamAbsences: { title: 'Team absences', subtitle: 'Who is away, and when' },
+        Documents: { title: 'Documents', subtitle: 'Payslips and company files' },
+        Settings: { title: 'Settings', subtitle: 'Notifications, language and account' },
+    },
     people: {
         search: 'Search people',
         emptyTitle: 'Nobody found',

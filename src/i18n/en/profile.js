@@ -1,7 +1,4 @@
 export default {
-    documents: { title: 'Documents', subtitle: 'Payslips and company documents' },
-    timeHistory: { title: 'Time history', subtitle: 'Hours, breaks and overtime' },
-    leave: { title: 'Leave', subtitle: 'Allowance and requests' },
     job: {
         title: 'Job information',
         jobTitle: 'Job title',
@@ -16,7 +13,6 @@ export default {
     },
     settings: {
         title: 'Settings',
-        subtitle: 'Notifications, language and account',
         notifications: 'Notifications',
         language: 'Language',
         languageName: 'English',

@@ -25,7 +25,7 @@ export default {
     queued_one: '{{count}} fichaje guardado en este teléfono, pendiente',
     queued_other: '{{count}} fichajes guardados en este teléfono, pendientes',
     offlineHint: 'Sin conexión. Puedes fichar igualmente.',
-    companyTimezone: 'Las horas son las de {{city}}, la zona horaria de tu empresa.',
+    companyTimezone: 'Hora de {{city}}, la zona de tu empresa.',
     notSaved: {
         title: 'No se ha guardado',
         message: 'El teléfono no pudo guardar el fichaje. Libera espacio y vuelve a pulsar.',

@@ -31,6 +31,13 @@ export default {
     },
     tabs: { Home: 'Inicio', Calendar: 'Agenda', Chat: 'Chat', Tasks: 'Tareas', Me: 'Yo' },
     unreadTab: '{{name}}, {{count}} sin leer',
+    links: {
+        TimeHistory: { title: 'Historial de horas', subtitle: 'Horas, pausas y horas extra' },
+        Leave: { title: 'Ausencias', subtitle: 'Saldo y solicitudes' },
+        TeamAbsences: { title: 'Ausencias del equipo', subtitle: 'Quién falta y cuándo' },
+        Documents: { title: 'Documentos', subtitle: 'Nóminas y archivos de la empresa' },
+        Settings: { title: 'Ajustes', subtitle: 'Avisos, idioma y cuenta' },
+    },
     people: {
         search: 'Buscar personas',
         emptyTitle: 'No hay resultados',

@@ -1,7 +1,4 @@
 export default {
-    documents: { title: 'Documentos', subtitle: 'Nóminas, contratos y normas' },
-    timeHistory: { title: 'Historial de horas', subtitle: 'Horas, pausas y horas extra' },
-    leave: { title: 'Ausencias', subtitle: 'Días disponibles y solicitudes' },
     job: {
         title: 'Datos laborales',
         jobTitle: 'Puesto',
@@ -16,7 +13,6 @@ export default {
     },
     settings: {
         title: 'Ajustes',
-        subtitle: 'Avisos, idioma y cuenta',
         notifications: 'Notificaciones',
         language: 'Idioma',
         languageName: 'Español',

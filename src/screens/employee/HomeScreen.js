@@ -8,11 +8,11 @@ import ClockAlerts from '../../components/clock/ClockAlerts.js';
 import ClockCard from '../../components/clock/ClockCard.js';
 import TodayTimeline from '../../components/clock/TodayTimeline.js';
 import ScreenLayout from '../../components/common/ScreenLayout.js';
+import ScreenLinks from '../../components/common/ScreenLinks.js';
 import TimezoneNote from '../../components/common/TimezoneNote.js';
 import WeekTotalTile from '../../components/history/WeekTotalTile.js';
 import Greeting from '../../components/home/Greeting.js';
 import HomeHeader from '../../components/home/HomeHeader.js';
-import HomeMenu from '../../components/home/HomeMenu.js';
 import LeaveBalanceTile from '../../components/leave/LeaveBalanceTile.js';
 import PendingRequestsTile from '../../components/leave/PendingRequestsTile.js';
 import ListGroup from '../../components/ui/ListGroup.js';
@@ -50,7 +50,7 @@ export default function HomeScreen() {
             </ListGroup>
             <TodayTimeline />
             <SectionHeader title={t('home.menuTitle')} />
-            <HomeMenu />
+            <ScreenLinks routeNames={['TimeHistory', 'Leave', 'TeamAbsences', 'Documents']} />
         </ScreenLayout>
     );
 }

@@ -33,7 +33,6 @@ export default function LeaveScreen({ navigation }) {
         },
         {
             icon: 'plus',
-            variant: 'filled',
             label: t('leave.newRequest'),
             onPress: () => navigation.navigate('NewLeaveRequest'),
         },

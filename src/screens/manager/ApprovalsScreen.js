@@ -6,7 +6,7 @@ import CardList from '../../components/common/CardList.js';
 import ScreenLayout from '../../components/common/ScreenLayout.js';
 import TimezoneNote from '../../components/common/TimezoneNote.js';
 import CorrectionApprovalCard from '../../components/history/CorrectionApprovalCard.js';
-import ChipGroup from '../../components/ui/ChipGroup.js';
+import FilterChips from '../../components/ui/FilterChips.js';
 import EmptyMessage from '../../components/ui/EmptyMessage.js';
 import { useApprovals } from '../../hooks/approvals/useApprovals.js';
 import { useHasListShifted } from '../../hooks/approvals/useHasListShifted.js';
@@ -43,7 +43,7 @@ export default function ApprovalsScreen() {
                     query={query}
                     renderItem={renderCard}
                     header={
-                        <ChipGroup
+                        <FilterChips
                             label={t('approvals.filter.label')}
                             options={options}
                             value={filter}
