@@ -3,7 +3,7 @@ import { sessionEnded } from '../../src/store/actions.js';
 import { selectClockQueue } from '../../src/store/clock/queue.slice.js';
 import { createAppStore } from '../../src/store/createAppStore.js';
 import { selectIsRestored } from '../../src/store/device.slice.js';
-import { startSession } from '../../src/store/session/session.thunks.js';
+import { signInWithPassword } from '../../src/store/session/session.thunks.js';
 import { createFakeStorage } from './deviceFakes.js';
 import { createFakeServices } from './fakeServices.js';
 import { waitUntil } from './waitUntil.js';
@@ -14,7 +14,7 @@ const waitForever = () => new Promise(() => {});
  * Runs the app's real store against the server at serverUrl. Set `network` to 'up', 'down' or
  * 'lose_replies'. Its storage outlives `restart`, which stops the running store at any point.
  */
-export async function startSimulatedPhone({ serverUrl, token, getNowMs }) {
+export async function startSimulatedPhone({ serverUrl, credentials, getNowMs }) {
     const storage = createFakeStorage();
     const httpApi = createApiService({ apiUrl: serverUrl });
     let currentProcess;
@@ -70,8 +70,8 @@ export async function startSimulatedPhone({ serverUrl, token, getNowMs }) {
     };
 
     await launchApp();
-    await phone.store.dispatch(startSession(token));
-    await waitUntil(() => storage.items.get('noonbell.session')?.includes(token));
+    await phone.store.dispatch(signInWithPassword(credentials));
+    await waitUntil(() => storage.items.get('noonbell.session')?.includes(credentials.email));
     await waitForQueue();
     return phone;
 }

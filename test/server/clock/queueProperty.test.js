@@ -84,7 +84,7 @@ async function runScenario({ skewsMs, steps }) {
     const startPhone = skewMs =>
         startSimulatedPhone({
             serverUrl: server.url,
-            token: employee.token,
+            credentials: { email: employee.email, password: employee.password },
             getNowMs: () => server.clock.now().getTime() + skewMs,
         });
     const phones = await Promise.all(skewsMs.map(startPhone));
