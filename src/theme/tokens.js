@@ -4,3 +4,5 @@ export const TOUCH_TARGET = 44;
 export const TOP_BAR_HEIGHT = 62;
 export const PRESSED_OPACITY = 0.7;
 export const DISABLED_OPACITY = 0.45;
+/** How far beyond the screen a virtualised list renders. */
+export const LIST_DRAW_DISTANCE = 250;

@@ -6,7 +6,7 @@ import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { useTheme } from 'react-native-paper';
 import { useFormat } from '../../hooks/useFormat.js';
 import { useProfile } from '../../hooks/useProfile.js';
-import { TOUCH_TARGET, spacing } from '../../theme/tokens.js';
+import { LIST_DRAW_DISTANCE, TOUCH_TARGET, spacing } from '../../theme/tokens.js';
 import TimezoneNote from '../common/TimezoneNote.js';
 import Button from '../ui/Button.js';
 import IconButton from '../ui/IconButton.js';
@@ -99,6 +99,7 @@ export default function MessageList({
                 ListFooterComponent={TimezoneNote}
                 ListFooterComponentStyle={styles.footer}
                 maintainVisibleContentPosition={CHAT_SCROLLING}
+                drawDistance={LIST_DRAW_DISTANCE}
                 onStartReached={history.loadOlder}
                 onStartReachedThreshold={1}
                 onScroll={handleScroll}

@@ -1,13 +1,14 @@
 import { FlashList } from '@shopify/flash-list';
+import { useDeferredValue } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Divider, useTheme } from 'react-native-paper';
 import { useRefreshControl } from '../../hooks/useRefreshControl.js';
-import { radii, spacing } from '../../theme/tokens.js';
+import { LIST_DRAW_DISTANCE, radii, spacing } from '../../theme/tokens.js';
 import SectionHeader from '../ui/SectionHeader.js';
 import QueryView from './QueryView.js';
 
 const NO_ITEMS = [];
-const DRAW_DISTANCE = 250;
+const FIRST_RENDER_ITEM_COUNT = 4;
 // With this FlashList default enabled, an item added at the top would appear out of view.
 const KEEP_SCROLL_OFFSET = { disabled: true };
 
@@ -31,6 +32,8 @@ export default function CardList({
 }) {
     const { colors } = useTheme();
     const refreshControl = useRefreshControl(query.refetch);
+    // The first frame has a few rows, so a screen opens at once. The others follow in the next.
+    const isPartial = useDeferredValue(false, true) && items.length > FIRST_RENDER_ITEM_COUNT;
 
     function renderCell({ item, index }) {
         if (!isRow(item)) {
@@ -61,7 +64,7 @@ export default function CardList({
     const hasHeader = Boolean(header || query.error) || query.data === undefined;
     return (
         <FlashList
-            data={items}
+            data={isPartial ? items.slice(0, FIRST_RENDER_ITEM_COUNT) : items}
             renderItem={renderCell}
             keyExtractor={getItemKey}
             getItemType={getItemType}
@@ -73,10 +76,10 @@ export default function CardList({
             }
             ListEmptyComponent={query.data === undefined ? null : empty}
             ListFooterComponent={
-                <View style={footer ? styles.footer : styles.header}>{footer}</View>
+                <View style={footer ? styles.footer : styles.header}>{!isPartial && footer}</View>
             }
-            drawDistance={DRAW_DISTANCE}
-            onEndReached={query.loadMore}
+            drawDistance={LIST_DRAW_DISTANCE}
+            onEndReached={isPartial ? undefined : query.loadMore}
             onEndReachedThreshold={1}
             maintainVisibleContentPosition={KEEP_SCROLL_OFFSET}
             refreshControl={refreshControl}

@@ -13,7 +13,6 @@ import { useAttendance } from '../../hooks/attendance/useAttendance.js';
 import { useFormat } from '../../hooks/useFormat.js';
 import { spacing } from '../../theme/tokens.js';
 
-const FIRST_RENDER_ROW_COUNT = 6;
 const COMBINING_MARKS_PATTERN = /[\u0300-\u036f]/g;
 
 function normalizeName(text) {
@@ -39,8 +38,6 @@ export default function LiveAttendanceScreen() {
     const [isSearching, setIsSearching] = useState(false);
     const [searchText, setSearchText] = useState('');
     const search = useDeferredValue(normalizeName(searchText.trim()));
-    // The first render is kept small, so the screen opens at once on a slow phone.
-    const rowLimit = useDeferredValue(Infinity, FIRST_RENDER_ROW_COUNT);
     const hasPeople = rows.length > 0;
     const emptyKey = hasPeople ? 'noMatch' : 'empty';
 
@@ -74,7 +71,7 @@ export default function LiveAttendanceScreen() {
             )}
             <CardList
                 query={query}
-                items={listVisibleRows(rows, { filter, search }).slice(0, rowLimit)}
+                items={listVisibleRows(rows, { filter, search })}
                 renderItem={row => <AttendanceRow row={row} t={t} format={format} />}
                 header={
                     hasPeople && (
