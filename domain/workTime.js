@@ -95,14 +95,20 @@ export function getContractMinutes(contracts, weekStart) {
 }
 
 // A day's overtime is the part of its minutes that exceeds the week's contract, so days sum to weeks.
+// workDays must be oldest first.
 export function assignOvertime(workDays, contracts) {
-    const workedMinByWeek = new Map();
+    let week = null;
     return workDays.map(day => {
-        const weekStart = getWeekStart(day.date);
-        const weekWorkedMin = (workedMinByWeek.get(weekStart) ?? 0) + day.workedMin;
-        workedMinByWeek.set(weekStart, weekWorkedMin);
-        const excessMin = Math.max(0, weekWorkedMin - getContractMinutes(contracts, weekStart));
-        return { ...day, overtimeMin: Math.min(day.workedMin, excessMin) };
+        if (week === null || day.date > week.endDate) {
+            const startDate = getWeekStart(day.date);
+            week = {
+                endDate: addDays(startDate, 6),
+                remainingMin: getContractMinutes(contracts, startDate),
+            };
+        }
+        const regularMin = Math.min(day.workedMin, week.remainingMin);
+        week.remainingMin -= regularMin;
+        return { ...day, overtimeMin: day.workedMin - regularMin };
     });
 }
 

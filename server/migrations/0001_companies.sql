@@ -62,16 +62,18 @@ create table contracts (
 
 -- Who may see an employee's time records: the direct manager and the manager of the team.
 create view employee_managers as
-select link.employee_id, link.manager_id
-from (
-    select id as employee_id, manager_id from employees
-    union all
-    select employees.id, teams.manager_id
-    from employees
-    join teams on teams.id = employees.team_id
-    where teams.manager_id is distinct from employees.manager_id and teams.manager_id <> employees.id
-) link
-join employees manager on manager.id = link.manager_id and manager.active and manager.role = 'manager';
+select employees.id as employee_id, employees.full_name as employee_name,
+    employees.active as is_employee_active, manager.id as manager_id
+from employees manager
+join employees on employees.manager_id = manager.id
+where manager.active and manager.role = 'manager'
+union all
+select employees.id, employees.full_name, employees.active, manager.id
+from employees manager
+join teams on teams.manager_id = manager.id
+join employees on employees.id <> manager.id and employees.team_id = teams.id
+    and employees.manager_id is distinct from manager.id
+where manager.active and manager.role = 'manager';
 
 -- Who decides an employee's requests: the direct manager, else the manager of the team, else null.
 create view employee_approvers as

@@ -1,11 +1,23 @@
 import { CamelCasePlugin, Kysely, PostgresDialect } from 'kysely';
+import { createBatchLoader } from './database/batchLoader.js';
 import { migrateDatabase } from './database/migrate.js';
 import { createPool } from './database/pool.js';
 import { createLogger } from './logger.js';
-import { createSessionLoader } from './modules/auth/sessionLoader.js';
+import { findSessionRows } from './modules/auth/sessions.js';
+import { readTimelines } from './modules/clock/queries.js';
 import { joinRealtimeCluster } from './realtime/cluster.js';
 
 const systemClock = { now: () => new Date() };
+
+/** The two reads that precede every clock action. They never join a transaction. */
+export function createLoaders({ db, clock }) {
+    return {
+        sessionLoader: createBatchLoader(tokenHashes =>
+            findSessionRows({ db, clock }, tokenHashes),
+        ),
+        timelineLoader: createBatchLoader(lookups => readTimelines(db, lookups, clock.now())),
+    };
+}
 
 /**
  * Migrates the database and returns the dependencies that every service takes as its first
@@ -29,7 +41,7 @@ export async function createContext(config, overrides = {}) {
         db,
         realtime: await joinRealtimeCluster({ databaseUrl, logger }),
         clock,
-        sessionLoader: createSessionLoader({ db, clock }),
+        ...createLoaders({ db, clock }),
         afterCommit: callback => callback(),
         ...overrides,
     };

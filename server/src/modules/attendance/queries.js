@@ -9,14 +9,12 @@ const selectEpochMs = column => sql`(date_part('epoch', ${sql.ref(column)}) * 10
 export async function readRoster(db, managerId, { yesterday, today }) {
     const { rows } = await sql`
         with person as (
-            select id, full_name as "fullName", coalesce(revision, 0) as revision
-            from employees
-            left join clock_timelines on employee_id = id
-            where active and id = any(array(
-                select employee_id from employee_managers
-                where manager_id = ${hideFromPlanner(managerId, 'uuid')}
-            ))
-            order by full_name, id
+            select employee_id as id, employee_name as "fullName", coalesce((
+                select revision from clock_timelines where employee_id = employee_managers.employee_id
+            ), 0) as revision
+            from employee_managers
+            where manager_id = ${hideFromPlanner(managerId, 'uuid')} and is_employee_active
+            order by employee_name, employee_id
         ), shift as (
             select employee_id as "employeeId",
                 ${selectEpochMs('start_at')} as start, ${selectEpochMs('end_at')} as end

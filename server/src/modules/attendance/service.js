@@ -3,18 +3,22 @@ import { groupItems } from '@noonbell/domain/lists.js';
 import { getDay } from '@noonbell/domain/schedule.js';
 import { listRecentEvents, readRoster } from './queries.js';
 
-// Holds {version, events} per employee. The version covers every input of listRecentEvents, and
-// any write to a timeline increments its revision, so an entry never needs to be invalidated.
+// Holds each employee's events with every input of listRecentEvents. Any write to a timeline
+// increments its revision, so an entry never needs to be invalidated.
 const eventsCache = new Map();
 
 /** Returns the events of each of people by id, and queries only those that have changed. */
 async function loadEvents(db, people, days) {
-    const getVersion = person => `${days.today.start}/${person.revision}/${person.nightShiftStart}`;
+    const dayStart = days.today.start;
     const eventsById = new Map();
     const changedPeople = [];
     for (const person of people) {
         const entry = eventsCache.get(person.id);
-        if (entry?.version === getVersion(person)) {
+        const isCurrent =
+            entry?.revision === person.revision &&
+            entry.nightShiftStart === person.nightShiftStart &&
+            entry.dayStart === dayStart;
+        if (isCurrent) {
             eventsById.set(person.id, entry.events);
         } else {
             changedPeople.push(person);
@@ -23,9 +27,9 @@ async function loadEvents(db, people, days) {
 
     const eventLists =
         changedPeople.length > 0 ? await listRecentEvents(db, changedPeople, days) : [];
-    for (const [index, person] of changedPeople.entries()) {
-        eventsCache.set(person.id, { version: getVersion(person), events: eventLists[index] });
-        eventsById.set(person.id, eventLists[index]);
+    for (const [index, { id, revision, nightShiftStart }] of changedPeople.entries()) {
+        eventsCache.set(id, { revision, nightShiftStart, dayStart, events: eventLists[index] });
+        eventsById.set(id, eventLists[index]);
     }
     return eventsById;
 }

@@ -1,6 +1,7 @@
 import { createHash, randomBytes } from 'node:crypto';
 import { DAY_MS } from '@noonbell/domain/dates.js';
 import { sql } from 'kysely';
+import { hideFromPlanner } from '../../database/planHints.js';
 import { RequestError } from '../../errors.js';
 import { disconnectRooms } from '../../realtime/emit.js';
 import { getSessionRoom } from '../../realtime/rooms.js';
@@ -72,6 +73,29 @@ export function endCompanySsoSessions(context, companyId) {
         context,
         sql`method = 'sso' and employee_id in (select id from employees where company_id = ${companyId})`,
     );
+}
+
+/** Returns one row, or undefined, for each of tokenHashes. */
+export async function findSessionRows({ db, clock }, tokenHashes) {
+    // The limit keeps this one index lookup per token, whatever the size of the batch.
+    const { rows } = await sql`
+        select token.position::integer, session.*
+        from unnest(${hideFromPlanner(tokenHashes, 'bytea[]')})
+            with ordinality token (hash, position), lateral (
+            select sessions.id as session_id, sessions.account_id, sessions.method, employees.active,
+                employees.id, employees.company_id, employees.team_id, employees.role,
+                employees.full_name, employees.language, employees.manager_id,
+                teams.manager_id as team_manager_id, companies.timezone, companies.work_week
+            from sessions
+            left join employees on employees.id = sessions.employee_id
+            left join teams on teams.id = employees.team_id
+            left join companies on companies.id = employees.company_id
+            where sessions.token_hash = token.hash and sessions.expires_at > ${clock.now()}
+            limit 1
+        ) session
+    `.execute(db);
+    const rowsByPosition = new Map(rows.map(({ position, ...row }) => [position, row]));
+    return tokenHashes.map((_, index) => rowsByPosition.get(index + 1));
 }
 
 /**

@@ -1,44 +1,63 @@
+import { HOUR_MS } from '@noonbell/domain/dates.js';
+import { groupItems } from '@noonbell/domain/lists.js';
 import { sql } from 'kysely';
+import { hideFromPlanner } from '../../database/planHints.js';
 
 /** The columns of clockEventSchema. */
 export const clockEventColumns = sql`
     id, type, at, lat, lng, accuracy_m, location_status, source, created_offline, clock_skew_seconds
 `;
 
+// Covers every period that began today: the longest local day has 25 hours.
+const RECENT_WINDOW_MS = 25 * HOUR_MS;
+
 /**
- * Reads, in one snapshot, the timeline's revision, its events from `since` or from the latest `in`
- * (whichever is earlier), and the stored outcome of actionId, if any.
+ * Reads a timeline for each of lookups ({employeeId, actionId?}), in one snapshot: its revision, its
+ * recent events, reaching back to the latest `in`, and the stored outcome of actionId, if any.
  */
-export async function readTimeline(db, { employeeId, since, actionId = null }) {
+export async function readTimelines(db, lookups, now) {
+    const employeeIds = hideFromPlanner(
+        lookups.map(lookup => lookup.employeeId),
+        'uuid[]',
+    );
+    const actionIds = hideFromPlanner(
+        lookups.map(lookup => lookup.actionId ?? null),
+        'uuid[]',
+    );
+    const since = new Date(now.getTime() - RECENT_WINDOW_MS);
+    const isOnTimeline = sql`employee_id = lookup.employee_id and superseded_by_correction_id is null`;
+    const isAction = sql`employee_id = lookup.employee_id and id = lookup.action_id`;
+    // `offset 0` keeps each lateral subquery an index lookup that runs once per timeline.
     const { rows } = await sql`
-        select timeline.revision, event.*,
-            exists (
-                select from clock_events where employee_id = ${employeeId} and id = ${actionId}
-            ) as is_accepted,
-            (
-                select reason from clock_conflicts where employee_id = ${employeeId} and id = ${actionId}
-            ) as conflict_reason
-        from clock_timelines timeline
-        left join (
+        select lookup.position::integer, timeline.*, event.*
+        from unnest(${employeeIds}, ${actionIds}) with ordinality lookup (employee_id, action_id, position)
+        cross join lateral (
+            select coalesce(
+                    (select revision from clock_timelines where employee_id = lookup.employee_id), 0
+                ) as revision,
+                (select true from clock_events where ${isAction}) is not null as is_accepted,
+                (select reason from clock_conflicts where ${isAction}) as conflict_reason
+            offset 0
+        ) timeline
+        left join lateral (
             select ${clockEventColumns}, sequence
             from clock_events
-            where employee_id = ${employeeId} and superseded_by_correction_id is null
-                and at >= least(${since}::timestamptz, (
-                    select at from clock_events
-                    where employee_id = ${employeeId} and superseded_by_correction_id is null
-                        and type = 'in'
-                    order by at desc limit 1
-                ))
+            where ${isOnTimeline} and at >= least(${since}::timestamptz, (
+                select at from clock_events where ${isOnTimeline} and type = 'in' order by at desc limit 1
+            ))
+            offset 0
         ) event on true
-        where timeline.employee_id = ${employeeId}
-        order by event.at, event.sequence
+        order by lookup.position, event.at, event.sequence
     `.execute(db);
-    return {
-        revision: rows[0]?.revision ?? 0,
-        isAccepted: rows[0]?.isAccepted ?? false,
-        conflictReason: rows[0]?.conflictReason ?? null,
-        events: rows.filter(row => row.id !== null),
-    };
+    return [...groupItems(rows, row => row.position).values()].map(timelineRows => {
+        const [{ revision, isAccepted, conflictReason }] = timelineRows;
+        return {
+            revision,
+            isAccepted,
+            conflictReason,
+            events: timelineRows.filter(row => row.id !== null),
+        };
+    });
 }
 
 export async function getClockEvent(db, employeeId, eventId) {

@@ -1,7 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { evaluateClockAction } from '@noonbell/domain/clock.js';
 import { buildClockEvents, buildClockSnapshot } from '@noonbell/domain/clockRecords.js';
-import { HOUR_MS } from '@noonbell/domain/dates.js';
 import { RequestError } from '../../errors.js';
 import { emitEvent } from '../../realtime/emit.js';
 import { getEmployeeRoom, getManagerRoom } from '../../realtime/rooms.js';
@@ -9,17 +8,9 @@ import {
     getClockEvent,
     insertConflict,
     insertEvents,
-    readTimeline,
+    readTimelines,
     resolvePeriodId,
 } from './queries.js';
-
-// Covers every period that began today: the longest local day has 25 hours.
-const SNAPSHOT_WINDOW_MS = 25 * HOUR_MS;
-
-function readRecentTimeline(db, { employeeId, now, actionId }) {
-    const since = new Date(now.getTime() - SNAPSHOT_WINDOW_MS);
-    return readTimeline(db, { employeeId, since, actionId });
-}
 
 function createConflictError(action, reason, clock) {
     const details = { id: action.id, reason, clock };
@@ -28,7 +19,8 @@ function createConflictError(action, reason, clock) {
 
 export async function getClockSnapshot(context, employeeId) {
     const now = context.clock.now();
-    return buildClockSnapshot(await readRecentTimeline(context.db, { employeeId, now }), now);
+    const [timeline] = await readTimelines(context.db, [{ employeeId }], now);
+    return buildClockSnapshot(timeline, now);
 }
 
 /**
@@ -64,9 +56,8 @@ async function evaluateAction(db, { employeeId, events, action, now }) {
 async function attemptClockAction(context, actor, action) {
     const { db } = context;
     const now = context.clock.now();
-    const timeline = await readRecentTimeline(db, {
+    const timeline = await context.timelineLoader.load({
         employeeId: actor.id,
-        now,
         actionId: action.id,
     });
     if (timeline.isAccepted) {
