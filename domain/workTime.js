@@ -1,6 +1,6 @@
 // Derives periods, days and weeks from one employee's clock events.
 import { isPeriodExpired } from './clock.js';
-import { MINUTE_MS, getWeekStart, toEpochMs, toIsoString, toZonedDate } from './dates.js';
+import { MINUTE_MS, addDays, getWeekStart, toEpochMs, toIsoString, toZonedDate } from './dates.js';
 import { groupItems } from './lists.js';
 
 function sumBy(items, getValue) {
