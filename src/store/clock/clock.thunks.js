@@ -73,13 +73,16 @@ export const recordClockAction =
         return 'saved';
     };
 
-export const fetchClockSnapshot = () => async dispatch => {
-    try {
-        dispatch(receiveSnapshot(await dispatch(sendRequest({ url: '/clock' }))));
-    } catch (error) {
-        dispatch(reportSyncError(error));
-    }
-};
+export const fetchClockSnapshot =
+    () =>
+    async (dispatch, _getState, { services }) => {
+        const sentAtMs = services.clock.now();
+        try {
+            dispatch(receiveSnapshot(await dispatch(sendRequest({ url: '/clock' })), sentAtMs));
+        } catch (error) {
+            dispatch(reportSyncError(error));
+        }
+    };
 
 export const syncClock = () => dispatch =>
     Promise.all([dispatch(flushClockQueue()), dispatch(fetchClockSnapshot())]);

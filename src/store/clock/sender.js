@@ -14,10 +14,10 @@ import { snapshotReceived } from './snapshot.slice.js';
 const MAX_ONLINE_DELAY_MS = 15 * SECOND_MS;
 
 export const receiveSnapshot =
-    reply =>
+    (reply, sentAtMs) =>
     (dispatch, _getState, { services }) => {
         const snapshot = clockSnapshotSchema.parse(reply);
-        dispatch(snapshotReceived({ snapshot, receivedAtMs: services.clock.now() }));
+        dispatch(snapshotReceived({ snapshot, sentAtMs, receivedAtMs: services.clock.now() }));
         dispatch(syncSucceeded());
     };
 
@@ -45,14 +45,15 @@ const sendEntry =
     entry =>
     async (dispatch, getState, { services }) => {
         const { onlineIds } = selectClockQueue(getState());
-        const body = buildRequestBody(entry, { onlineIds, nowMs: services.clock.now() });
+        const sentAtMs = services.clock.now();
+        const body = buildRequestBody(entry, { onlineIds, nowMs: sentAtMs });
         const request = { method: 'POST', url: '/clock-events', body };
         const reply = await dispatch(sendRequest(request)).catch(getConflictBody);
         if (reply.id !== entry.id) {
             throw createNetworkError(`Reply does not name entry ${entry.id}`);
         }
 
-        dispatch(receiveSnapshot(reply.clock));
+        dispatch(receiveSnapshot(reply.clock, sentAtMs));
         if (reply.reason) {
             await dispatch(patchEntry(entry, { conflictReason: reply.reason }));
         } else {

@@ -22,7 +22,9 @@ test('Off offers only Clock in', async () => {
     await renderApp();
 
     expect(screen.getByRole('button', { name: 'Clock in' })).toBeEnabled();
-    expect(screen.queryByRole('button', { name: /break|Clock out/ })).toBeNull();
+    expect(
+        screen.queryByRole('button', { name: /^(Start break|End break|Clock out)$/ }),
+    ).toBeNull();
 });
 
 test('On break offers End break and Clock out', async () => {

@@ -119,6 +119,22 @@ test("an online tap takes the server's time, whatever the phone's clock says", a
     ]);
 });
 
+test('a reply that is handled after a suspension does not shift later taps', async () => {
+    const sendRequest = api.request;
+    jest.spyOn(api, 'request').mockImplementationOnce(async request => {
+        const reply = await sendRequest(request);
+        jest.setSystemTime(Date.now() + 8 * HOUR_MS);
+        return reply;
+    });
+    await tapButton('in');
+    disconnectNetwork();
+    const tappedAt = new Date().toISOString();
+
+    await tapButton('out');
+
+    expect(selectClockEvents(store.getState()).at(-1)).toMatchObject({ type: 'out', at: tappedAt });
+});
+
 test('a queued tap from a phone that is slightly slow is moved up, not refused', async () => {
     skewPhoneClock(-MINUTE_MS);
     await tapButton('in');
