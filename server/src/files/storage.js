@@ -4,6 +4,7 @@ import { join } from 'node:path';
 import { pipeline } from 'node:stream/promises';
 import { MAX_FILE_BYTES } from '@noonbell/domain/limits.js';
 import { fileTypeFromFile } from 'file-type';
+import { UncertainCommitError } from '../database/transaction.js';
 import { RequestError } from '../errors.js';
 
 const MAX_FILE_MEGABYTES = MAX_FILE_BYTES / 1024 ** 2;
@@ -66,7 +67,7 @@ async function openOutputStream(context, filePath) {
 /**
  * Writes stream under config.filesDirectory with a generated name, then returns the result of
  * saveRecord({storagePath, contentType, sizeBytes}). Run the whole database transaction inside
- * saveRecord: the file is removed when any step throws. If saveRecord returns without using the
+ * saveRecord: the file is removed when it rolls back. If saveRecord returns without using the
  * file, as on a repeated request, it must call removeFile itself.
  *
  * contentTypes is a subset of SUPPORTED_CONTENT_TYPES and is checked against the content. For an
@@ -89,7 +90,10 @@ export async function storeFile(context, { stream, contentTypes }, saveRecord) {
         const contentType = await detectContentType(filePath, contentTypes);
         return await saveRecord({ storagePath, contentType, sizeBytes: outputStream.bytesWritten });
     } catch (error) {
-        await removeFile(context, storagePath);
+        // An unused file is harmless, whereas a committed record without its file is a loss.
+        if (!(error instanceof UncertainCommitError)) {
+            await removeFile(context, storagePath);
+        }
         throw error;
     }
 }

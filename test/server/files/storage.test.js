@@ -8,6 +8,7 @@ import { afterEach, beforeEach, test } from 'node:test';
 import { MAX_FILE_BYTES } from '@noonbell/domain/limits.js';
 import contentDisposition from 'content-disposition';
 import Fastify from 'fastify';
+import { UncertainCommitError } from '../../../server/src/database/transaction.js';
 import { sendFile } from '../../../server/src/files/sendFile.js';
 import { SUPPORTED_CONTENT_TYPES, storeFile } from '../../../server/src/files/storage.js';
 import { createLogger } from '../../../server/src/logger.js';
@@ -134,3 +135,11 @@ for (const [fileName, expectedName] of [
         assert.equal(parameters.filename, expectedName);
     });
 }
+
+test('a file is kept when its record may have been committed', async () => {
+    const saveRecord = () => Promise.reject(new UncertainCommitError(new Error('Connection lost')));
+
+    await assert.rejects(storeContent(SAMPLE_PDF, { saveRecord }), UncertainCommitError);
+
+    assert.equal((await readdir(filesDirectory)).length, 1);
+});

@@ -1,5 +1,5 @@
 import { createReadStream } from 'node:fs';
-import { runInTransaction } from '../../database/transaction.js';
+import { UncertainCommitError, runInTransaction } from '../../database/transaction.js';
 import { NotFoundError, RequestError } from '../../errors.js';
 import { removeFile, storeFile } from '../../files/storage.js';
 import { emitDataChanged } from '../../realtime/emit.js';
@@ -67,7 +67,9 @@ export async function publishPlan(context, company, { plan, details }) {
         );
         replacedDocuments = await saveDocuments(context, company, { details, files, replacedIds });
     } catch (error) {
-        await removeFiles(context, files);
+        if (!(error instanceof UncertainCommitError)) {
+            await removeFiles(context, files);
+        }
         throw error;
     }
     await removeFiles(context, replacedDocuments);
