@@ -31,8 +31,10 @@ async function listRooms(context, session, socketModules) {
 }
 
 /** Closes local sockets whose session expired, or ended while this process could not be told. */
-export async function disconnectInvalidSockets(context) {
-    const sockets = [...context.realtime.io.of('/').sockets.values()];
+export async function disconnectInvalidSockets(
+    context,
+    sockets = [...context.realtime.io.of('/').sockets.values()],
+) {
     const sessionIds = sockets.map(socket => socket.data.session.id);
     const validSessionIds = new Set(await listValidSessionIds(context, sessionIds));
     sockets
@@ -48,6 +50,11 @@ export async function disconnectInvalidSockets(context) {
 export async function attachSocketServer(context, httpServer) {
     const { io, events } = context.realtime;
     const socketModules = await importFeatureFiles('socket.js');
+
+    const checkSessions = sockets =>
+        disconnectInvalidSockets(context, sockets).catch(error =>
+            context.logger.warn({ err: error }, 'Socket session check failed'),
+        );
 
     io.use(async (socket, next) => {
         try {
@@ -66,13 +73,11 @@ export async function attachSocketServer(context, httpServer) {
     io.on('connection', socket => {
         socket.join(socket.data.rooms);
         socketModules.forEach(feature => feature.registerSocketHandlers(context, socket));
+        // A sign-out or deactivation during the handshake found the socket in no room.
+        checkSessions([socket]);
     });
     io.attach(httpServer);
 
-    const checkSessions = () =>
-        disconnectInvalidSockets(context).catch(error =>
-            context.logger.warn({ err: error }, 'Socket session check failed'),
-        );
     const sessionCheckTimer = setInterval(checkSessions, SESSION_CHECK_INTERVAL_MS);
 
     // Events, room changes and sign-outs are lost while the LISTEN connection is down. Closing the

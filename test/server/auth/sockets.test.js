@@ -10,6 +10,7 @@ import { setUpTestServer } from '../../support/server.js';
 import { startServerProcess } from '../../support/serverProcess.js';
 import { signIn } from '../../support/signIn.js';
 import { connectSocket } from '../../support/sockets.js';
+import { waitUntil } from '../../support/waitUntil.js';
 
 // Shorter than the interval of the periodic session check, which would also close the socket.
 const DISCONNECT_TIMEOUT_MS = 15_000;
@@ -63,9 +64,22 @@ test("each process's session check closes the socket of an expired session", asy
     const { employee } = await createCompany(server.context);
     const socket = await server.connectSocket(employee);
 
-    server.clock.advance(30 * DAY_MS);
+    await assertDisconnects(socket, () => {
+        server.clock.advance(30 * DAY_MS);
+        return disconnectInvalidSockets(server.context);
+    });
+});
 
-    await assertDisconnects(socket, () => disconnectInvalidSockets(server.context));
+test('a socket whose session ends during its handshake is closed', async () => {
+    const { employee } = await createCompany(server.context);
+    server.context.realtime.io.use(async (_socket, next) => {
+        await server.db.deleteFrom('sessions').where('employeeId', '=', employee.id).execute();
+        next();
+    });
+
+    const socket = await server.connectSocket(employee);
+
+    assert.ok(await waitUntil(() => socket.disconnected, DISCONNECT_TIMEOUT_MS));
 });
 
 test("signing out leaves the socket of the person's other session open", async () => {
