@@ -1,9 +1,9 @@
 import { getClockStatus } from '@noonbell/domain/clock.js';
 import { HOUR_MS, SECOND_MS, toEpochMs, toZonedDate } from '@noonbell/domain/dates.js';
 import { buildWorkPeriods } from '@noonbell/domain/workTime.js';
-import { useDeferredValue } from 'react';
 import { useSelector } from 'react-redux';
 import { selectClockEvents } from '../store/clock/clock.selectors.js';
+import { useDeferredSelector } from './useDeferredSelector.js';
 import { useServerClock, useTimeDerivedValue } from './useNow.js';
 import { useProfile } from './useProfile.js';
 
@@ -43,5 +43,5 @@ export function useClockStatus() {
 
 /** For the parts below the clock card, which follow a tap one frame after the card has shown it. */
 export function useDeferredClockStatus() {
-    return useStatusOfEvents(useDeferredValue(useSelector(selectClockEvents)));
+    return useStatusOfEvents(useDeferredSelector(selectClockEvents));
 }

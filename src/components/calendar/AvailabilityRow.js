@@ -1,5 +1,5 @@
 import { getAvailability, getWeekRange } from '@noonbell/domain/schedule.js';
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, FlatList, StyleSheet } from 'react-native';
 import { useTheme } from 'react-native-paper';
@@ -17,7 +17,7 @@ const PAGE_SIZE = 20;
 const VISIBLE_ITEM_COUNT = 6;
 
 /** Shows each member of a team as available, on shift or absent on day. */
-export default function AvailabilityRow({ teamId, day }) {
+function AvailabilityRow({ teamId, day }) {
     const { t } = useTranslation();
     const { colors } = useTheme();
     const queryArgs = { teamId, ...getWeekRange(day.date), limit: PAGE_SIZE };
@@ -84,6 +84,8 @@ export default function AvailabilityRow({ teamId, day }) {
         </>
     );
 }
+
+export default memo(AvailabilityRow);
 
 const styles = StyleSheet.create({
     // The button's touch target is larger than the heading, and must not add space around it.

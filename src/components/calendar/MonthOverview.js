@@ -1,4 +1,5 @@
 import { getMonthRange } from '@noonbell/domain/dates.js';
+import { useDeferredValue } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useCachedQuery } from '../../hooks/useCachedQuery.js';
 import { useFormat } from '../../hooks/useFormat.js';
@@ -21,11 +22,13 @@ export default function MonthOverview({ teamId, date, onDateChange }) {
         teamId,
         ...getMonthRange(month),
     });
+    // The first frame has the dates alone, so the view switches at once.
+    const summaries = useDeferredValue(data?.days, null);
 
     const renderDay = cellDate => (
         <MonthDayCell
             date={cellDate}
-            summary={data?.days.find(day => day.date === cellDate)}
+            summary={summaries?.find(day => day.date === cellDate)}
             isTeam={teamId !== null}
             isSelected={cellDate === date}
             isToday={cellDate === today}

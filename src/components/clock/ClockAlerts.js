@@ -1,8 +1,8 @@
 import { toZonedDate } from '@noonbell/domain/dates.js';
 import { groupItems } from '@noonbell/domain/lists.js';
-import { useSelector } from 'react-redux';
 import { useDeferredClockStatus } from '../../hooks/useClockStatus.js';
 import { usePendingCorrections } from '../../hooks/history/usePendingCorrections.js';
+import { useDeferredSelector } from '../../hooks/useDeferredSelector.js';
 import { useProfile } from '../../hooks/useProfile.js';
 import { selectConflictEntries } from '../../store/clock/clock.selectors.js';
 import ConflictBanner from './ConflictBanner.js';
@@ -13,7 +13,7 @@ import PendingCorrectionBanner from './PendingCorrectionBanner.js';
 export default function ClockAlerts() {
     const { timezone } = useProfile().company;
     const { periods } = useDeferredClockStatus();
-    const conflictEntries = useSelector(selectConflictEntries);
+    const conflictEntries = useDeferredSelector(selectConflictEntries);
     const corrections = usePendingCorrections();
     const conflictsByDate = groupItems(conflictEntries, entry =>
         toZonedDate(entry.periodStartedAt ?? entry.at, timezone),

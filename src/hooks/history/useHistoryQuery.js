@@ -1,12 +1,13 @@
 import { MINUTE_MS, SECOND_MS } from '@noonbell/domain/dates.js';
-import { useDeferredValue, useEffect } from 'react';
-import { useSelector } from 'react-redux';
+import { useEffect } from 'react';
 import { useServices } from '../../services/ServicesContext.js';
 import { selectClockEvents } from '../../store/clock/clock.selectors.js';
 import { useCachedQuery } from '../useCachedQuery.js';
+import { useDeferredSelector } from '../useDeferredSelector.js';
 import { useTimeDerivedValue } from '../useNow.js';
 
 const NO_EVENTS = [];
+const selectNoEvents = () => NO_EVENTS;
 // `now` advances in steps, so that data derived from it can be memoised between renders.
 const TIME_STEP_MS = 15 * SECOND_MS;
 
@@ -20,9 +21,7 @@ export function useHistoryQuery(endpoint, queryArgs) {
     const query = useCachedQuery(endpoint, queryArgs, {
         pollingInterval: employeeId ? MINUTE_MS : 0,
     });
-    const clockEvents = useDeferredValue(
-        useSelector(state => (employeeId ? NO_EVENTS : selectClockEvents(state))),
-    );
+    const clockEvents = useDeferredSelector(employeeId ? selectNoEvents : selectClockEvents);
     const now = useTimeDerivedValue(nowMs => nowMs - (nowMs % TIME_STEP_MS), TIME_STEP_MS);
     const { refetch } = query;
 
