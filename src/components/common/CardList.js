@@ -1,7 +1,7 @@
 import { FlashList } from '@shopify/flash-list';
-import { useDeferredValue } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Divider, useTheme } from 'react-native-paper';
+import { useIsFirstFrame } from '../../hooks/useIsFirstFrame.js';
 import { useRefreshControl } from '../../hooks/useRefreshControl.js';
 import { LIST_DRAW_DISTANCE, radii, spacing } from '../../theme/tokens.js';
 import SectionHeader from '../ui/SectionHeader.js';
@@ -20,6 +20,9 @@ const getItemType = item => (isRow(item) ? 'row' : 'section');
  * A virtualised list drawn as cards, with the loading, failure, refresh and paging behaviour of
  * `query`. Every item has an `id`; an item with `sectionTitle` starts a new card under that heading.
  * `items` defaults to query.data. With isSeparated, renderItem draws a card of its own per item.
+ *
+ * Never change `items` in a transition or through useDeferredValue: FlashList updates its layout
+ * while it renders, so an interrupted render leaves it with rows that the data does not have.
  */
 export default function CardList({
     query,
@@ -33,7 +36,7 @@ export default function CardList({
     const { colors } = useTheme();
     const refreshControl = useRefreshControl(query.refetch);
     // The first frame has a few rows, so a screen opens at once. The others follow in the next.
-    const isPartial = useDeferredValue(false, true) && items.length > FIRST_RENDER_ITEM_COUNT;
+    const isPartial = useIsFirstFrame() && items.length > FIRST_RENDER_ITEM_COUNT;
 
     function renderCell({ item, index }) {
         if (!isRow(item)) {

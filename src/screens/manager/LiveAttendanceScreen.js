@@ -1,4 +1,4 @@
-import { useDeferredValue, useState } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import AttendanceRow from '../../components/attendance/AttendanceRow.js';
@@ -37,7 +37,7 @@ export default function LiveAttendanceScreen() {
     const [filter, setFilter] = useState('all');
     const [isSearching, setIsSearching] = useState(false);
     const [searchText, setSearchText] = useState('');
-    const search = useDeferredValue(normalizeName(searchText.trim()));
+    const search = normalizeName(searchText.trim());
     const hasPeople = rows.length > 0;
     const emptyKey = hasPeople ? 'noMatch' : 'empty';
 
