@@ -1,3 +1,5 @@
+import { groupItems } from './lists.js';
+
 export const DOCUMENT_CATEGORIES = ['payslip', 'contract', 'policy', 'other'];
 
 /** The title of a month's regular payslip. The app shows it in the reader's language. */
@@ -8,10 +10,10 @@ export function groupPayslipsByYear(documents) {
     const payslips = documents
         .filter(document => document.category === 'payslip')
         .sort((first, second) => second.period.localeCompare(first.period));
-    const years = [...new Set(payslips.map(payslip => payslip.period.slice(0, 4)))];
-    return years.map(year => ({
+    const payslipsByYear = groupItems(payslips, payslip => payslip.period.slice(0, 4));
+    return [...payslipsByYear].map(([year, yearPayslips]) => ({
         key: year,
-        documents: payslips.filter(payslip => payslip.period.startsWith(year)),
+        documents: yearPayslips,
     }));
 }
 

@@ -1,5 +1,6 @@
 // Notifies the people that a schedule change affects, and invalidates the views that show it.
 import { toZonedDate } from '@noonbell/domain/dates.js';
+import { groupItems } from '@noonbell/domain/lists.js';
 import { emitDataChanged } from '../../realtime/emit.js';
 import { getManagerRoom, getTeamRoom } from '../../realtime/rooms.js';
 import { notifyEmployees } from '../notifications/notify.js';
@@ -24,28 +25,20 @@ async function invalidateShiftViews(context, employeeIds) {
 
 /** Gives each person one notification with the first and the last date of their own new shifts. */
 export async function announceAddedShifts(context, actor, shifts) {
-    const datesByEmployeeId = new Map(shifts.map(shift => [shift.employeeId, []]));
-    for (const { employeeId, start } of shifts) {
-        datesByEmployeeId.get(employeeId).push(toZonedDate(start, actor.timezone));
-    }
-    const groupsByRange = new Map();
-    for (const [employeeId, dates] of datesByEmployeeId) {
-        dates.sort();
-        const params = { startDate: dates[0], endDate: dates.at(-1) };
-        const rangeKey = JSON.stringify(params);
-        if (!groupsByRange.has(rangeKey)) {
-            groupsByRange.set(rangeKey, { params, employeeIds: [] });
-        }
-        groupsByRange.get(rangeKey).employeeIds.push(employeeId);
-    }
-    for (const group of groupsByRange.values()) {
+    const shiftsByEmployeeId = groupItems(shifts, shift => shift.employeeId);
+    const recipients = [...shiftsByEmployeeId].map(([employeeId, ownShifts]) => {
+        const dates = ownShifts.map(shift => toZonedDate(shift.start, actor.timezone)).sort();
+        return { employeeId, params: { startDate: dates[0], endDate: dates.at(-1) } };
+    });
+    for (const group of groupItems(recipients, ({ params }) => JSON.stringify(params)).values()) {
         await notifyOthers(context, actor, {
-            ...group,
+            employeeIds: group.map(recipient => recipient.employeeId),
+            params: group[0].params,
             kind: 'shifts_added',
             targetId: shifts[0].id,
         });
     }
-    await invalidateShiftViews(context, [...datesByEmployeeId.keys()]);
+    await invalidateShiftViews(context, [...shiftsByEmployeeId.keys()]);
 }
 
 async function announceShifts(context, actor, { kind, shifts, params }) {

@@ -1,3 +1,4 @@
+import { groupItems } from '@noonbell/domain/lists.js';
 import {
     assertTeamVisible,
     includesDirectReports,
@@ -30,8 +31,7 @@ export async function getAbsenceCounts({ db }, actor, query) {
 /** Adds `overlap` to each request: who else in the requester's team is away during it. */
 export async function addOverlaps(db, requests) {
     const rows = [];
-    for (const teamId of new Set(requests.map(request => request.teamId))) {
-        const teamRequests = requests.filter(request => request.teamId === teamId);
+    for (const [teamId, teamRequests] of groupItems(requests, request => request.teamId)) {
         rows.push(...(await queries.listOverlappingAbsences(db, teamId, teamRequests)));
     }
     return requests.map(request => {
