@@ -1,12 +1,12 @@
 // A "date" is a YYYY-MM-DD string with no time zone. An "instant" is an ISO string, a Date or epoch
 // milliseconds. No function here depends on the time zone of the host.
+import { memoizeByKey } from './memoize.js';
+import { getZoneOffsetMs } from './zoneOffsets.js';
 
 export const SECOND_MS = 1000;
 export const MINUTE_MS = 60 * SECOND_MS;
 export const HOUR_MS = 60 * MINUTE_MS;
 export const DAY_MS = 24 * HOUR_MS;
-
-const formattersByTimezone = new Map();
 
 export function toEpochMs(instant) {
     return typeof instant === 'number' ? instant : new Date(instant).getTime();
@@ -16,8 +16,14 @@ export function toIsoString(instant) {
     return new Date(instant).toISOString();
 }
 
+const formatEpochDay = memoizeByKey(epochDay => toIsoString(epochDay * DAY_MS).slice(0, 10));
+
+function toUtcDate(epochMs) {
+    return formatEpochDay(Math.floor(epochMs / DAY_MS));
+}
+
 export function addDays(date, dayCount) {
-    return toIsoString(toEpochMs(date) + dayCount * DAY_MS).slice(0, 10);
+    return toUtcDate(toEpochMs(date) + dayCount * DAY_MS);
 }
 
 /** Returns endDate minus startDate, in days. */
@@ -41,41 +47,20 @@ export function getWeekStart(date) {
     return addDays(date, 1 - getIsoWeekday(date));
 }
 
-// Intl is called directly: libraries that convert through a Date in the host's zone are one hour
-// wrong around the host's own daylight saving changes.
-function getZonedParts(instant, timezone) {
-    if (!formattersByTimezone.has(timezone)) {
-        const formatter = new Intl.DateTimeFormat('en-US', {
-            timeZone: timezone,
-            hourCycle: 'h23',
-            year: 'numeric',
-            month: '2-digit',
-            day: '2-digit',
-            hour: '2-digit',
-            minute: '2-digit',
-        });
-        formattersByTimezone.set(timezone, formatter);
-    }
-    const formatted = formattersByTimezone.get(timezone).format(new Date(instant));
-    const [month, day, year, hour, minute] = formatted.match(/\d+/g);
-    return { year, month, day, hour, minute };
+/** Returns the epoch milliseconds whose UTC fields are the wall clock of timezone at instant. */
+function toWallClockMs(instant, timezone) {
+    const epochMs = toEpochMs(instant);
+    return epochMs + getZoneOffsetMs(epochMs, timezone);
 }
 
 /** Returns the date of instant in timezone. */
 export function toZonedDate(instant, timezone) {
-    const { year, month, day } = getZonedParts(instant, timezone);
-    return `${year}-${month}-${day}`;
+    return toUtcDate(toWallClockMs(instant, timezone));
 }
 
 /** Returns the wall-clock time (HH:mm) of instant in timezone. */
 export function toZonedTime(instant, timezone) {
-    const { hour, minute } = getZonedParts(instant, timezone);
-    return `${hour}:${minute}`;
-}
-
-function getZoneOffsetMs(epochMs, timezone) {
-    const { year, month, day, hour, minute } = getZonedParts(epochMs, timezone);
-    return Date.UTC(year, month - 1, day, hour, minute) - epochMs;
+    return toIsoString(toWallClockMs(instant, timezone)).slice(11, 16);
 }
 
 /**

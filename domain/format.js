@@ -3,6 +3,7 @@ import { format } from 'date-fns/format';
 import { enGB } from 'date-fns/locale/en-GB';
 import { es } from 'date-fns/locale/es';
 import { parseISO } from 'date-fns/parseISO';
+import { memoizeByKey } from './memoize.js';
 
 const LOCALES = { en: enGB, es };
 
@@ -25,9 +26,15 @@ export function capitalizeText(text) {
     return text.charAt(0).toUpperCase() + text.slice(1);
 }
 
+// A month grid formats each of its dates on every render.
+const formatDateKey = memoizeByKey(key => {
+    const [date, style, language] = key.split(' ');
+    return format(parseISO(date), DATE_PATTERNS[style][language], { locale: LOCALES[language] });
+});
+
 /** style is a key of DATE_PATTERNS. Spanish names are lowercase, as they are inside a sentence. */
 export function formatDate(date, style, language) {
-    return format(parseISO(date), DATE_PATTERNS[style][language], { locale: LOCALES[language] });
+    return formatDateKey(`${date} ${style} ${language}`);
 }
 
 /** Returns "8 February", "8–12 February", "28 Jan – 3 Feb" or "28 Dec 2026 – 3 Jan 2027". */
