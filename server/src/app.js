@@ -1,7 +1,7 @@
-import helmet from '@fastify/helmet';
 import { MAX_JSON_BODY_BYTES } from '@noonbell/domain/limits.js';
 import Fastify, { LogController } from 'fastify';
 import { serializerCompiler } from 'fastify-type-provider-zod';
+import helmet from 'helmet';
 import { NotFoundError, ValidationError } from './errors.js';
 import { importFeatureFiles } from './moduleLoader.js';
 import authentication from './plugins/authentication.js';
@@ -16,6 +16,14 @@ function compileValidator({ schema }) {
         const { data, error } = schema.safeParse(input);
         return error ? { error: new ValidationError(error.issues) } : { value: data };
     };
+}
+
+const setSecurityHeaders = helmet();
+
+function setDefaultHeaders(request, reply, done) {
+    // Keeps private replies out of proxies and of the phone's HTTP cache, which outlives sign-out.
+    reply.header('cache-control', 'no-store');
+    setSecurityHeaders(request.raw, reply.raw, done);
 }
 
 /** Builds the HTTP and socket application without listening. */
@@ -37,12 +45,8 @@ export async function buildApp(context) {
     app.setNotFoundHandler(async () => {
         throw new NotFoundError('Route');
     });
-    app.addHook('onRequest', async (_request, reply) => {
-        // Keeps private replies out of proxies and of the phone's HTTP cache, which outlives sign-out.
-        reply.header('cache-control', 'no-store');
-    });
+    app.addHook('onRequest', setDefaultHeaders);
 
-    await app.register(helmet);
     await app.register(authentication, { context });
     await app.register(openApi);
     for (const routes of await importFeatureFiles('routes.js')) {

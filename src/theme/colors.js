@@ -56,5 +56,3 @@ export const darkTones = {
     schedule: { fill: '#42A5F5', tint: '#132E47', text: '#90CAF9' },
     neutral: { fill: '#6B7280', tint: '#222736', text: '#B4BBC8' },
 };
-
-export const logoColors = { background: '#4F46E5', bell: '#FFFFFF', sun: '#FBBF24' };

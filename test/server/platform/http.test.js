@@ -51,6 +51,12 @@ test('a private reply may not be cached', async () => {
     assert.equal((await server.request(employee, 'GET /me')).headers['cache-control'], 'no-store');
 });
 
+test('a refusal carries the security headers', async () => {
+    const { headers } = await server.request(null, 'GET /me');
+
+    assert.equal(headers['x-content-type-options'], 'nosniff');
+});
+
 test('the OpenAPI document describes a request from its schema', async () => {
     const { body } = await server.request(null, 'GET /openapi.json');
 

@@ -1,9 +1,9 @@
 // `days` is {yesterday, today}. Lists travel as JSON, which costs less to parse than a row per item.
 import { sql } from 'kysely';
+import { selectEpochMs } from '../../database/epochMs.js';
 import { hideFromPlanner } from '../../database/planHints.js';
 
 const passInstant = instant => hideFromPlanner(instant, 'timestamptz');
-const selectEpochMs = column => sql`(date_part('epoch', ${sql.ref(column)}) * 1000)::bigint`;
 
 /** Returns the manager's `people` by name, with today's `shifts` and their approved `absences`. */
 export async function readRoster(db, managerId, { yesterday, today }) {
@@ -22,7 +22,7 @@ export async function readRoster(db, managerId, { yesterday, today }) {
             where employee_id = any(array(select id from person))
                 and start_at >= ${passInstant(yesterday.start)} and start_at < ${passInstant(today.end)}
                 and end_at > ${passInstant(today.start)}
-            order by start_at
+            order by employee_id, start_at
         ), absence as (
             select employee_id as "employeeId", start_date as "startDate", end_date as "endDate",
                 start_half as "startHalf", end_half as "endHalf"

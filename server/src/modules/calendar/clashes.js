@@ -1,6 +1,7 @@
 // A "proposal" is a shift that is about to be saved: {id?, employeeId, fullName, start, end, label}.
 import { getAbsenceInterval } from '@noonbell/domain/absences.js';
 import { toZonedDate } from '@noonbell/domain/dates.js';
+import { groupItems } from '@noonbell/domain/lists.js';
 import { getCoveredDates, hasOverlap } from '@noonbell/domain/schedule.js';
 import { RequestError } from '../../errors.js';
 import { listAbsences } from '../leave/absences.js';
@@ -14,16 +15,15 @@ async function loadAbsenceIntervals(db, proposals, timezone) {
         start: start < range.start ? start : range.start,
         end: end > range.end ? end : range.end,
     }));
-    const intervalsByEmployeeId = new Map(proposals.map(({ employeeId }) => [employeeId, []]));
     const absences = await listAbsences(db, {
-        employeeIds: [...intervalsByEmployeeId.keys()],
+        employeeIds: [...new Set(proposals.map(proposal => proposal.employeeId))],
         ...getCoveredDates(extent, timezone),
     });
-    for (const absence of absences) {
-        const interval = { ...absence, ...getAbsenceInterval(absence, timezone) };
-        intervalsByEmployeeId.get(absence.employeeId).push(interval);
-    }
-    return intervalsByEmployeeId;
+    const intervals = absences.map(absence => ({
+        ...absence,
+        ...getAbsenceInterval(absence, timezone),
+    }));
+    return groupItems(intervals, interval => interval.employeeId);
 }
 
 function buildLeaveClash(proposal, absence) {
@@ -43,7 +43,7 @@ export async function detectClashes(db, proposals, timezone) {
         const overlap = overlapsByIndex.get(index);
         const absence = absencesByEmployeeId
             .get(proposal.employeeId)
-            .find(interval => hasOverlap(interval, proposal));
+            ?.find(interval => hasOverlap(interval, proposal));
         const shiftClash = overlap ? { reason: 'shift', since: proposal.start } : null;
         return {
             ...proposal,

@@ -1,6 +1,7 @@
 import { MAX_PERIOD_MS } from '@noonbell/domain/clock.js';
 import { getInstantRange, toEpochMs, toIsoString } from '@noonbell/domain/dates.js';
 import { sql } from 'kysely';
+import { selectEpochMs } from '../../database/epochMs.js';
 import { clockEventColumns } from '../clock/queries.js';
 
 /** Returns the instants [start, end) that hold every event of the periods begun on the dates. */
@@ -28,11 +29,14 @@ export async function listTimeRecords(db, employeeFilter, range) {
             ) as contracts
         from employees,
         lateral (
-            select coalesce(json_agg(type order by at, sequence), '[]') as event_types,
-                json_agg((date_part('epoch', at) * 1000)::bigint order by at, sequence) as event_times
-            from clock_events
-            where employee_id = employees.id and superseded_by_correction_id is null
-                and at >= ${start} and at < ${end}
+            select coalesce(json_agg(type), '[]') as event_types, json_agg(at) as event_times
+            from (
+                select type, ${selectEpochMs('at')} as at
+                from clock_events
+                where employee_id = employees.id and superseded_by_correction_id is null
+                    and at >= ${start} and at < ${end}
+                order by clock_events.at, sequence
+            ) event
         ) timeline,
         lateral (
             select coalesce(json_agg(date) filter (where status = 'approved'), '[]') as corrected_dates,
