@@ -2,10 +2,16 @@ import { defaultSerializeQueryArgs } from '@reduxjs/toolkit/query';
 import { useEffect, useMemo } from 'react';
 import { useSelector, useStore } from 'react-redux';
 import { replyCached, selectCachedReply } from '../store/cache.slice.js';
+import { fetchNextPage } from '../store/fetchNextPage.js';
 import { selectEmployeeId } from '../store/session/session.slice.js';
 import { useProfile } from './useProfile.js';
 
 const ACCESS_LOST_CODES = ['not_found', 'not_allowed'];
+
+// Only what a screen draws is selected, so a refresh that changes nothing causes no render.
+function selectVisibleState({ currentData, error, isFetching, hasNextPage }) {
+    return { currentData, error, isRetrying: Boolean(error) && isFetching, hasNextPage };
+}
 
 /** Stores `reply` for offline use. Returns the stored reply while the query has none of its own. */
 function useStoredReply({ endpoint, queryArgs, reply, isAccessLost, skip }) {
@@ -29,10 +35,13 @@ function useStoredReply({ endpoint, queryArgs, reply, isAccessLost, skip }) {
 
 /**
  * Runs an RTK Query endpoint and falls back on its last stored reply, so a screen opens at once and
- * offline. Returns {data, error, isFetching, refetch}, which QueryView takes as `query`.
+ * offline. Returns {data, error, isRetrying, refetch}, which QueryView takes as `query`.
  */
 export function useCachedQuery(endpoint, queryArgs, options = {}) {
-    const { currentData, error, isFetching, refetch } = endpoint.useQuery(queryArgs, options);
+    const { currentData, error, isRetrying, refetch } = endpoint.useQuery(queryArgs, {
+        ...options,
+        selectFromResult: selectVisibleState,
+    });
     const isAccessLost = ACCESS_LOST_CODES.includes(error?.code);
     const storedReply = useStoredReply({
         endpoint,
@@ -42,7 +51,7 @@ export function useCachedQuery(endpoint, queryArgs, options = {}) {
         skip: options.skip,
     });
     const data = isAccessLost ? undefined : (currentData ?? storedReply);
-    return { data, error, isFetching, refetch };
+    return { data, error, isRetrying, refetch };
 }
 
 /**
@@ -50,8 +59,11 @@ export function useCachedQuery(endpoint, queryArgs, options = {}) {
  * pages, `firstPage` the whole first reply, and `loadMore` fetches the next page, if any.
  */
 export function useCachedPages(endpoint, queryArgs, options = {}) {
-    const { currentData, error, isFetching, refetch, hasNextPage, fetchNextPage } =
-        endpoint.useInfiniteQuery(queryArgs, options);
+    const store = useStore();
+    const { currentData, error, isRetrying, refetch, hasNextPage } = endpoint.useInfiniteQuery(
+        queryArgs,
+        { ...options, selectFromResult: selectVisibleState },
+    );
     const isAccessLost = ACCESS_LOST_CODES.includes(error?.code);
     const storedPage = useStoredReply({
         endpoint,
@@ -66,8 +78,12 @@ export function useCachedPages(endpoint, queryArgs, options = {}) {
     );
 
     function loadMore() {
-        if (hasNextPage && !isFetching) {
-            fetchNextPage();
+        if (hasNextPage) {
+            fetchNextPage(store, {
+                endpoint,
+                queryArgs,
+                loadedPageCount: currentData.pages.length,
+            });
         }
     }
 
@@ -75,7 +91,7 @@ export function useCachedPages(endpoint, queryArgs, options = {}) {
         data: isAccessLost ? undefined : items,
         firstPage: isAccessLost ? undefined : (currentData?.pages[0] ?? storedPage),
         error,
-        isFetching,
+        isRetrying,
         refetch,
         hasMore: hasNextPage,
         loadMore,

@@ -1,9 +1,12 @@
-import { createSlice } from '@reduxjs/toolkit';
+import { createSlice, weakMapMemoize } from '@reduxjs/toolkit';
 
 // Android reads at most about 2 MB per storage entry, and a UTF-16 unit takes up to 3 bytes there.
 export const MAX_CACHE_LENGTH = 500_000;
 const MAX_ENTRY_LENGTH = MAX_CACHE_LENGTH / 3;
 const ENTRY_OVERHEAD_LENGTH = 32;
+
+// A reply that is too long to store is offered again by every screen that shows it.
+const measureJsonLength = weakMapMemoize(data => JSON.stringify({ data }).length);
 
 /**
  * The latest reply of each query, kept across restarts, most recent first. It is separate from the
@@ -15,7 +18,8 @@ export const cacheSlice = createSlice({
     reducers: {
         cacheCleared: () => [],
         replyCached(entries, { payload: { key, data } }) {
-            const length = JSON.stringify({ key, data }).length + ENTRY_OVERHEAD_LENGTH;
+            const length =
+                JSON.stringify({ key }).length + measureJsonLength(data) + ENTRY_OVERHEAD_LENGTH;
             const otherEntries = entries.filter(entry => entry.key !== key);
             if (length > MAX_ENTRY_LENGTH) {
                 return otherEntries;

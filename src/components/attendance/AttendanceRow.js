@@ -1,5 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useFormat } from '../../hooks/useFormat.js';
 import AppText from '../ui/AppText.js';
 import Avatar from '../ui/Avatar.js';
 import ListRow from '../ui/ListRow.js';
@@ -7,8 +9,9 @@ import StatusPill from '../ui/StatusPill.js';
 import { ATTENDANCE_STATUSES } from './attendanceStatuses.js';
 import { describeAttendance } from './describeAttendance.js';
 
-// t and format are props because useFormat would start a timer for each row.
-function AttendanceRow({ row, t, format }) {
+function AttendanceRow({ row }) {
+    const { t } = useTranslation();
+    const format = useFormat();
     const navigation = useNavigation();
     const { labelKey, tone, icon } = ATTENDANCE_STATUSES[row.status];
     return (

@@ -20,7 +20,7 @@ const DEFAULT_FAILURE = {
  */
 export default function QueryView({ query, skeletonRowCount, children }) {
     const { t } = useTranslation();
-    const { data, error, isFetching, refetch } = query;
+    const { data, error, isRetrying, refetch } = query;
     if (data !== undefined) {
         return (
             <>
@@ -29,7 +29,7 @@ export default function QueryView({ query, skeletonRowCount, children }) {
             </>
         );
     }
-    if (!error || isFetching) {
+    if (!error || isRetrying) {
         return <Skeleton rowCount={skeletonRowCount} />;
     }
     const { icon, titleKey, canRetry } = FAILURES_BY_CODE[error.code] ?? DEFAULT_FAILURE;

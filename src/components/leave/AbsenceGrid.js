@@ -1,4 +1,5 @@
 import { getIsoWeekday } from '@noonbell/domain/dates.js';
+import { useDeferredValue } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../hooks/useFormat.js';
 import { useToday } from '../../hooks/useNow.js';
@@ -15,10 +16,12 @@ export default function AbsenceGrid({ month, counts, selectedDate, onMonthChange
     const { formatDateLabel } = useFormat();
     const { workWeek } = useProfile().company;
     const today = useToday();
+    // The first frame has the dates alone, so the screen opens at once.
+    const dayCounts = useDeferredValue(counts?.days, null);
 
     function renderDay(date) {
         const isOnDate = item => item.date === date;
-        const { approvedCount, pendingCount } = counts?.days.find(isOnDate) ?? NO_ABSENCES;
+        const { approvedCount, pendingCount } = dayCounts?.find(isOnDate) ?? NO_ABSENCES;
         const holiday = counts?.holidays.find(isOnDate);
         const labels = [
             formatDateLabel(date, 'long'),

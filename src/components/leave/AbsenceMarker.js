@@ -1,4 +1,4 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useTheme } from 'react-native-paper';
 import AppText from '../ui/AppText.js';
 
@@ -10,26 +10,19 @@ export default function AbsenceMarker({ status, count }) {
         ? { backgroundColor: leave.text, borderColor: leave.text }
         : { backgroundColor: warning.tint, borderColor: warning.text };
     return (
-        <View style={[styles.marker, !isApproved && styles.dashed, themedStyle]}>
-            <AppText
-                variant="captionStrong"
-                color={isApproved ? 'surface' : 'warning'}
-                allowFontScaling={false}
-            >
-                {count}
-            </AppText>
-        </View>
+        <AppText
+            variant="captionStrong"
+            color={isApproved ? 'surface' : 'warning'}
+            allowFontScaling={false}
+            isCentered
+            style={[styles.marker, !isApproved && styles.dashed, themedStyle]}
+        >
+            {count}
+        </AppText>
     );
 }
 
 const styles = StyleSheet.create({
-    marker: {
-        minWidth: 16,
-        height: 18,
-        alignItems: 'center',
-        paddingHorizontal: 2,
-        borderWidth: 1,
-        borderRadius: 6,
-    },
+    marker: { minWidth: 16, height: 18, paddingHorizontal: 2, borderWidth: 1, borderRadius: 6 },
     dashed: { borderStyle: 'dashed' },
 });

@@ -1,6 +1,7 @@
 import { getAbsencePart } from '@noonbell/domain/absences.js';
 import { getIsoWeekday } from '@noonbell/domain/dates.js';
 import { getYear, getYearRange } from '@noonbell/domain/leave.js';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useCachedQuery } from '../../hooks/useCachedQuery.js';
@@ -14,14 +15,7 @@ import AppText from '../ui/AppText.js';
 import RangeDay from './RangeDay.js';
 
 /** A month that shows the selected range, the holidays and the person's other requests. */
-export default function RangeGrid({
-    month,
-    startDate,
-    endDate,
-    caption,
-    onMonthChange,
-    onDatePress,
-}) {
+function RangeGrid({ month, startDate, endDate, caption, onMonthChange, onDatePress }) {
     const { t } = useTranslation();
     const { formatDateLabel } = useFormat();
     const { workWeek } = useProfile().company;
@@ -65,6 +59,8 @@ export default function RangeGrid({
         </MonthGrid>
     );
 }
+
+export default memo(RangeGrid);
 
 const styles = StyleSheet.create({
     caption: { paddingHorizontal: spacing.sm, paddingBottom: spacing.xs },

@@ -72,7 +72,7 @@ export default function LiveAttendanceScreen() {
             <CardList
                 query={query}
                 items={listVisibleRows(rows, { filter, search })}
-                renderItem={row => <AttendanceRow row={row} t={t} format={format} />}
+                renderItem={row => <AttendanceRow row={row} />}
                 header={
                     hasPeople && (
                         <AttendanceSummary rows={rows} filter={filter} onFilterChange={setFilter} />
