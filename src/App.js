@@ -4,6 +4,7 @@ import { PaperProvider } from 'react-native-paper';
 import { SafeAreaProvider, initialWindowMetrics } from 'react-native-safe-area-context';
 import { Provider as StoreProvider } from 'react-redux';
 import ErrorBoundary from './components/common/ErrorBoundary.js';
+import LargeTextProvider from './components/common/LargeTextProvider.js';
 import ToastHost from './components/common/ToastHost.js';
 import RootNavigator from './navigation/RootNavigator.js';
 import { ServicesContext } from './services/ServicesContext.js';
@@ -34,7 +35,9 @@ export default function App({ services }) {
                         <PaperProvider theme={theme}>
                             <StatusBar barStyle={theme.dark ? 'light-content' : 'dark-content'} />
                             <ErrorBoundary onReset={() => store.dispatch(cacheCleared())}>
-                                <RootNavigator />
+                                <LargeTextProvider>
+                                    <RootNavigator />
+                                </LargeTextProvider>
                             </ErrorBoundary>
                             <ToastHost />
                         </PaperProvider>

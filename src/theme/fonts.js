@@ -8,6 +8,8 @@ export const fontFamilies = {
 };
 
 export const MAX_FONT_SCALE = 2;
+/** A heading stops growing at this size, at which a long word still fits a narrow phone. */
+export const MAX_SCALED_FONT_SIZE = 40;
 /** For text inside a shape of fixed size, such as an avatar, a tab or a calendar cell. */
 export const MAX_COMPACT_FONT_SCALE = 1.25;
 

@@ -102,5 +102,5 @@ test("a phone in another zone names the company's zone", async ({ server, openAp
 
     const page = await openApp(employee, { timezoneId: 'Pacific/Auckland' });
 
-    await expect(getText(page, /Times are in Madrid time/)).toBeVisible();
+    await expect(getText(page, 'Times are in your company’s zone (Madrid).')).toBeVisible();
 });

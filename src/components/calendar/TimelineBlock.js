@@ -8,15 +8,19 @@ import Touchable from '../ui/Touchable.js';
 import { describeEntry } from './describeEntry.js';
 
 // A shorter block has room for one line of title and one of detail.
-const MIN_WRAPPING_MINUTES = 150;
+const MIN_WRAPPING_MINUTES = 120;
+const MIN_ALL_DETAILS_MINUTES = 150;
 
 export default function TimelineBlock({ entry, durationMin, onSelect }) {
     const { t } = useTranslation();
     const { tones } = useTheme();
     const text = useCalendarText();
     const { tone, title, details } = describeEntry(entry, { t, text });
-    const isShort = durationMin < MIN_WRAPPING_MINUTES;
-    const textProps = { isCompact: true, numberOfLines: isShort ? 1 : 2 };
+    const isShort = durationMin < MIN_ALL_DETAILS_MINUTES;
+    const textProps = {
+        isCompact: true,
+        numberOfLines: durationMin < MIN_WRAPPING_MINUTES ? 1 : 2,
+    };
     return (
         <Touchable
             aria-label={[title, ...details].join(', ')}

@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { useFormat } from '../../hooks/useFormat.js';
 import AppText from '../ui/AppText.js';
 import { summarizeLocation } from './describeLocation.js';
@@ -16,10 +17,14 @@ export default function ClockCaption({ state, dayEvents }) {
     const { eventType, labelKey } = CAPTIONS_BY_STATE[state];
     const event = dayEvents.findLast(({ type }) => type === eventType);
     return (
-        <AppText variant="caption" color="textSecondary">
+        <AppText variant="caption" color="textSecondary" style={styles.caption}>
             {event
                 ? `${t(labelKey, { time: formatTime(event.at) })} · ${summarizeLocation(t, event)}`
                 : t('clock.notStarted')}
         </AppText>
     );
 }
+
+const styles = StyleSheet.create({
+    caption: { flexShrink: 1 },
+});

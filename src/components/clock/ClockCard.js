@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
 import { useClockStatus } from '../../hooks/useClockStatus.js';
+import { useHasLargeText } from '../../hooks/useHasLargeText.js';
 import { selectIsClockLoading } from '../../store/clock/clock.selectors.js';
 import { spacing } from '../../theme/tokens.js';
 import Card from '../ui/Card.js';
@@ -17,13 +18,14 @@ export default function ClockCard({ greeting, shiftCaption }) {
     const { t } = useTranslation();
     const isLoading = useSelector(selectIsClockLoading);
     const { state, periods, dayEvents } = useClockStatus();
+    const hasLargeText = useHasLargeText();
     if (isLoading) {
         return <Skeleton rowCount={3} />;
     }
     return (
         <Card>
-            <View style={styles.header}>
-                <View style={styles.greeting}>{greeting}</View>
+            <View style={hasLargeText ? styles.stackedHeader : styles.header}>
+                <View style={!hasLargeText && styles.greeting}>{greeting}</View>
                 <StatusPill
                     {...CLOCK_STATE_APPEARANCE[state]}
                     label={t(`clock.state.${state}`)}
@@ -45,6 +47,7 @@ export default function ClockCard({ greeting, shiftCaption }) {
 
 const styles = StyleSheet.create({
     header: { flexDirection: 'row', alignItems: 'flex-start', gap: spacing.sm },
+    stackedHeader: { alignItems: 'flex-start', gap: spacing.sm },
     greeting: { flex: 1 },
     progress: { gap: spacing.sm },
     captions: {

@@ -21,7 +21,7 @@ const APPEARANCE_BY_CATEGORY = {
 function formatFileSize(sizeBytes, formatNumber) {
     const kilobytes = Math.ceil(sizeBytes / 1024);
     const megabytes = Math.round((kilobytes / 1024) * 10) / 10;
-    return kilobytes < 1000 ? `${kilobytes} KB` : `${formatNumber(megabytes)} MB`;
+    return kilobytes < 1000 ? `${kilobytes}\u00a0KB` : `${formatNumber(megabytes)}\u00a0MB`;
 }
 
 /** A payslip is titled by its month. Any other document shows who receives it, and its date. */

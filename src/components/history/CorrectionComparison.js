@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Divider, useTheme } from 'react-native-paper';
 import { useHistoryFormat } from '../../hooks/history/useHistoryFormat.js';
+import { useHasLargeText } from '../../hooks/useHasLargeText.js';
 import { useProfile } from '../../hooks/useProfile.js';
 import { radii, spacing } from '../../theme/tokens.js';
 import AppText from '../ui/AppText.js';
@@ -15,6 +16,8 @@ export default function CorrectionComparison({ date, recordedEvents, proposedEve
     const { t } = useTranslation();
     const { colors } = useTheme();
     const { formatTime, formatWorkTime } = useHistoryFormat();
+    const hasLargeText = useHasLargeText();
+    const layout = hasLargeText ? stackedLayout : inlineLayout;
     const timeOptions = { timezone: useProfile().company.timezone, now };
 
     function describePeriod({ state, missingClockOut, events }) {
@@ -36,7 +39,7 @@ export default function CorrectionComparison({ date, recordedEvents, proposedEve
     function renderVersion(label, events, textStyle) {
         const periods = buildWorkPeriods(events, timeOptions);
         return (
-            <View style={styles.fill}>
+            <View style={layout.item}>
                 <AppText variant="caption" color="textSecondary" style={textStyle}>
                     {label}
                 </AppText>
@@ -52,18 +55,23 @@ export default function CorrectionComparison({ date, recordedEvents, proposedEve
 
     return (
         <View style={[styles.panel, { backgroundColor: colors.page }]}>
-            <View style={styles.row}>
+            <View style={layout.pair}>
                 {renderVersion(t('history.comparison.recorded'), recordedEvents)}
-                <Icon name="arrow-right" size={18} color="textSecondary" style={styles.arrow} />
-                {renderVersion(t('history.comparison.proposed'), proposedEvents, styles.alignRight)}
+                <Icon
+                    name={hasLargeText ? 'arrow-down' : 'arrow-right'}
+                    size={18}
+                    color="textSecondary"
+                    style={layout.arrow}
+                />
+                {renderVersion(t('history.comparison.proposed'), proposedEvents, layout.secondItem)}
             </View>
             <Divider />
             {listChanges(recordedEvents, proposedEvents).map((change, index) => (
-                <View key={index} style={styles.row}>
+                <View key={index} style={layout.pair}>
                     <AppText variant="caption" color="textSecondary">
                         {t(`history.event.${change.type}`)}
                     </AppText>
-                    <AppText variant="captionMedium" style={[styles.fill, styles.alignRight]}>
+                    <AppText variant="captionMedium" style={[layout.item, layout.secondItem]}>
                         {describeChange(change)}
                     </AppText>
                 </View>
@@ -74,8 +82,15 @@ export default function CorrectionComparison({ date, recordedEvents, proposedEve
 
 const styles = StyleSheet.create({
     panel: { gap: spacing.sm, padding: spacing.md, borderRadius: radii.control },
-    row: { flexDirection: 'row', gap: spacing.xs },
-    fill: { flex: 1 },
+});
+
+const inlineLayout = StyleSheet.create({
+    pair: { flexDirection: 'row', gap: spacing.xs },
+    item: { flex: 1 },
     arrow: { alignSelf: 'center' },
-    alignRight: { textAlign: 'right' },
+    secondItem: { textAlign: 'right' },
+});
+
+const stackedLayout = StyleSheet.create({
+    pair: { gap: spacing.xs },
 });

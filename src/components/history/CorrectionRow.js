@@ -1,6 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import { useHistoryFormat } from '../../hooks/history/useHistoryFormat.js';
+import { spacing } from '../../theme/tokens.js';
 import RequestStatusPill from '../common/RequestStatusPill.js';
 import DateBlock from '../ui/DateBlock.js';
 import ListRow from '../ui/ListRow.js';
@@ -22,8 +24,15 @@ export default function CorrectionRow({ correction }) {
             title={reason}
             subtitle={isOutdated ? t('history.outdated.short') : formatCorrectionStatus(correction)}
             subtitleColor={isOutdated ? 'danger' : 'textSecondary'}
-            trailing={<RequestStatusPill status={status} />}
             onPress={() => navigation.navigate('CorrectionDetail', { id })}
-        />
+        >
+            <View style={styles.status}>
+                <RequestStatusPill status={status} />
+            </View>
+        </ListRow>
     );
 }
+
+const styles = StyleSheet.create({
+    status: { alignItems: 'flex-start', marginTop: spacing.xs },
+});

@@ -26,7 +26,8 @@ export default function WeekSummaryCard({ weekStart, week, onPrevious, onNext })
     const formatTotal = minutes => (week ? formatDuration(minutes) : '–');
 
     const weekEnd = addDays(weekStart, 6);
-    const title = weekEnd.startsWith(today.slice(0, 4))
+    const isInCurrentYear = [weekStart, weekEnd].every(date => date.startsWith(today.slice(0, 4)));
+    const title = isInCurrentYear
         ? formatDateRange(weekStart, weekEnd)
         : `${formatDate(weekStart, 'dayMonthShort')} – ${formatDate(weekEnd, 'dayMonthYearShort')}`;
 

@@ -34,7 +34,7 @@ export default function ProfileHeader() {
                     >
                         {employee.fullName}
                     </AppText>
-                    <AppText color="onActionMuted" isCompact numberOfLines={1}>
+                    <AppText color="onActionMuted" isCompact numberOfLines={2}>
                         {employee.email}
                     </AppText>
                     <View style={styles.company}>

@@ -6,6 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import { useTaskPermissions } from '../../hooks/tasks/useTaskPermissions.js';
 import { useTaskStatus } from '../../hooks/tasks/useTaskStatus.js';
 import { useFormat } from '../../hooks/useFormat.js';
+import { useHasLargeText } from '../../hooks/useHasLargeText.js';
 import { spacing } from '../../theme/tokens.js';
 import AppText from '../ui/AppText.js';
 import Avatar from '../ui/Avatar.js';
@@ -19,6 +20,7 @@ function TaskListRow({ task, today, isInProject, onStatusChange }) {
     const { t } = useTranslation();
     const navigation = useNavigation();
     const { formatRelativeDate } = useFormat();
+    const hasLargeText = useHasLargeText();
     const { canChangeStatus } = useTaskPermissions(task);
     const [status, setStatus] = useTaskStatus(task);
     const { title, dueDate, priority, assigneeName } = task;
@@ -47,12 +49,16 @@ function TaskListRow({ task, today, isInProject, onStatusChange }) {
                     <AppText
                         variant="rowTitle"
                         color={isDone ? 'textSecondary' : 'text'}
-                        numberOfLines={2}
+                        numberOfLines={hasLargeText ? 4 : 2}
                         style={isDone && styles.doneTitle}
                     >
                         {title}
                     </AppText>
-                    <AppText variant="caption" color="textSecondary" numberOfLines={1}>
+                    <AppText
+                        variant="caption"
+                        color="textSecondary"
+                        numberOfLines={hasLargeText ? 2 : 1}
+                    >
                         {isInProject ? (assigneeName ?? t('tasks.unassigned')) : task.projectName}
                     </AppText>
                     <View style={styles.facts}>

@@ -1,8 +1,10 @@
 import { StyleSheet, View } from 'react-native';
+import { useHasLargeText } from '../../hooks/useHasLargeText.js';
 import { spacing } from '../../theme/tokens.js';
 import AppText from './AppText.js';
 import Icon from './Icon.js';
 import IconTile from './IconTile.js';
+import StackedRow from './StackedRow.js';
 import Touchable from './Touchable.js';
 
 /**
@@ -23,24 +25,38 @@ export default function ListRow({
 }) {
     const isPressable = Boolean(containerProps.onPress);
     const Container = isPressable ? Touchable : View;
+    const leadingElement = icon ? <IconTile icon={icon} tone={tone} /> : leading;
+    const isStacked = useHasLargeText() && Boolean(leadingElement);
+    const trailingElement = trailing ? (
+        <View style={isStacked ? styles.stackedTrailing : styles.trailing}>{trailing}</View>
+    ) : (
+        isPressable && <Icon name="chevron-right" color="textSecondary" size={20} />
+    );
+    const text = (
+        <>
+            <AppText variant="rowTitle" numberOfLines={isStacked ? 4 : 2}>
+                {title}
+            </AppText>
+            {Boolean(subtitle) && (
+                <AppText variant="caption" color={subtitleColor}>
+                    {subtitle}
+                </AppText>
+            )}
+            {children}
+        </>
+    );
     return (
         <Container style={[styles.row, style]} {...containerProps}>
-            {icon ? <IconTile icon={icon} tone={tone} /> : leading}
-            <View style={styles.text}>
-                <AppText variant="rowTitle" numberOfLines={2}>
-                    {title}
-                </AppText>
-                {Boolean(subtitle) && (
-                    <AppText variant="caption" color={subtitleColor}>
-                        {subtitle}
-                    </AppText>
-                )}
-                {children}
-            </View>
-            {trailing ? (
-                <View style={styles.trailing}>{trailing}</View>
+            {isStacked ? (
+                <StackedRow leading={leadingElement} trailing={trailingElement}>
+                    {text}
+                </StackedRow>
             ) : (
-                isPressable && <Icon name="chevron-right" color="textSecondary" size={20} />
+                <>
+                    {leadingElement}
+                    <View style={styles.text}>{text}</View>
+                    {trailingElement}
+                </>
             )}
         </Container>
     );
@@ -57,4 +73,5 @@ const styles = StyleSheet.create({
     },
     text: { flex: 1, gap: 1 },
     trailing: { maxWidth: '45%', alignItems: 'flex-end' },
+    stackedTrailing: { flexShrink: 1, alignItems: 'flex-end' },
 });

@@ -14,6 +14,12 @@ export default function SectionHeader({ title, trailing, style }) {
 }
 
 const styles = StyleSheet.create({
-    header: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm, marginTop: spacing.xs },
-    title: { flex: 1 },
+    header: {
+        flexDirection: 'row',
+        flexWrap: 'wrap',
+        alignItems: 'center',
+        gap: spacing.sm,
+        marginTop: spacing.xs,
+    },
+    title: { flexGrow: 1, flexShrink: 1 },
 });

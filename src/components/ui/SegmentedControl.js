@@ -26,7 +26,7 @@ export default function SegmentedControl({ label, options, value, onChange, styl
                     style={styles.touchTarget}
                 >
                     <View style={[styles.segment, option.value === value && selectedStyle]}>
-                        <AppText variant="bodyStrong" isCentered isCompact numberOfLines={1}>
+                        <AppText variant="bodyStrong" isCentered isCompact>
                             {option.label}
                         </AppText>
                     </View>
@@ -38,7 +38,7 @@ export default function SegmentedControl({ label, options, value, onChange, styl
 
 const styles = StyleSheet.create({
     track: { flexDirection: 'row', borderRadius: radii.control },
-    touchTarget: { flex: 1, minHeight: TOUCH_TARGET, padding: 3 },
+    touchTarget: { flexGrow: 1, flexShrink: 1, minHeight: TOUCH_TARGET, padding: 3 },
     segment: {
         flex: 1,
         justifyContent: 'center',

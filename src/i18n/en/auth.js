@@ -31,7 +31,7 @@ export default {
     },
     sso: {
         title: 'Company SSO',
-        subtitle: "Sign in on your company's own page. It brings you back here when you are done.",
+        subtitle: 'Sign in on your company’s own page. It brings you back here when you are done.',
         companyName: 'Company name',
         companyNameHint: 'As it is written in your invitation.',
         submit: 'Continue in the browser',
@@ -68,11 +68,11 @@ export default {
         sso_not_configured:
             'No company with this name uses SSO. Check your invitation, or sign in with a password.',
         sso_failed:
-            "Your company's sign-in did not work. Try again, and tell your company if it keeps failing.",
+            'Your company’s sign-in did not work. Try again, and tell your company if it keeps failing.',
         sso_denied: 'The company sign-in was cancelled or not allowed.',
         sso_expired: 'That company sign-in has expired. Start it again.',
         sso_email_unverified:
-            "Your company's sign-in has not confirmed your email address. Ask your company to check it.",
+            'Your company’s sign-in has not confirmed your email address. Ask your company to check it.',
         sso_identity_mismatch:
             'Your address is linked to a different SSO user. Ask your company to reset the link.',
     },

@@ -25,10 +25,10 @@ export default {
     queued_one: '{{count}} fichaje guardado en este teléfono, pendiente',
     queued_other: '{{count}} fichajes guardados en este teléfono, pendientes',
     offlineHint: 'Sin conexión. Puedes fichar igualmente.',
-    companyTimezone: 'Hora de {{city}}, la zona de tu empresa.',
+    companyTimezone: 'Horas en la zona de tu empresa ({{city}}).',
     notSaved: {
         title: 'No se ha guardado',
-        message: 'El teléfono no pudo guardar el fichaje. Libera espacio y vuelve a pulsar.',
+        message: 'El teléfono no pudo guardar el fichaje. Libera espacio y vuelve a tocar.',
     },
     location: {
         locating: 'buscando ubicación…',

@@ -29,7 +29,7 @@ export default {
     myCorrections: 'Mis correcciones',
     noCorrections: {
         title: 'Aún no hay correcciones',
-        message: 'Pulsa + si una hora está mal o si olvidaste fichar.',
+        message: 'Toca + si una hora está mal o si olvidaste fichar.',
     },
     editRequest: 'Editar solicitud',
     sent: 'Enviada',
