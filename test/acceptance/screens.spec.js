@@ -2,13 +2,18 @@
 import { AxeBuilder } from '@axe-core/playwright';
 import { DEMO_LOGINS, seedDemoCompany } from '../../dev/demo/seed.js';
 import i18n from '../../src/i18n/i18n.js';
+import { createCompany } from '../support/fixtures.js';
 import { expect, test } from './harness.js';
-import { MANAGER_TOURS, SIGNED_OUT_TOUR } from './screenTours.js';
+import { EMPTY_COMPANY_TOURS, MANAGER_TOURS, SIGNED_OUT_TOUR } from './screenTours.js';
 
 const VARIANTS = [
     { locale: 'en', colorScheme: 'light', viewport: { width: 390, height: 844 } },
     { locale: 'es', colorScheme: 'dark', viewport: { width: 320, height: 640 } },
 ];
+const EMPTY_COMPANY_VARIANTS = {
+    employee: { locale: 'es', colorScheme: 'light', viewport: { width: 320, height: 640 } },
+    manager: { locale: 'en', colorScheme: 'dark', viewport: { width: 390, height: 844 } },
+};
 // Longer than the fade of a sheet or dialog, during which axe would measure a lower contrast.
 const ANIMATION_MS = 500;
 
@@ -54,5 +59,20 @@ for (const variant of VARIANTS) {
                 await runTour(await openApp(DEMO_LOGINS[0], variant), steps, locale);
             });
         }
+    });
+}
+
+for (const [role, variant] of Object.entries(EMPTY_COMPANY_VARIANTS)) {
+    test(`a new ${role}'s empty screens are accessible and log no problem`, async ({
+        server,
+        openApp,
+    }) => {
+        const people = await createCompany(server.context);
+
+        await runTour(
+            await openApp(people[role], variant),
+            EMPTY_COMPANY_TOURS[role],
+            variant.locale,
+        );
     });
 }

@@ -57,6 +57,17 @@ export function updateEmployee(context, employee, changes) {
     return context.db.updateTable('employees').set(changes).where('id', '=', employee.id).execute();
 }
 
+/** Gives the account of employee a new random email, and returns it. */
+export async function assignNewEmail(context, employee) {
+    const email = `${randomUUID()}@example.com`;
+    await context.db
+        .updateTable('accounts')
+        .set({ email })
+        .where('id', '=', employee.accountId)
+        .execute();
+    return email;
+}
+
 /** Stores past events, given as [type, at] pairs, without the checks of the clock API. */
 export async function insertClockEvents(context, employee, typesAndInstants) {
     await lockTimeline(context.db, employee.id);

@@ -4,7 +4,12 @@ import { test } from 'node:test';
 import { DAY_MS, MINUTE_MS } from '@noonbell/domain/dates.js';
 import { enqueueJob } from '../../../server/src/jobs/enqueue.js';
 import { verifyPasswordCode } from '../../../server/src/modules/auth/passwordCodes.js';
-import { createCompany, createEmployee, updateEmployee } from '../../support/fixtures.js';
+import {
+    assignNewEmail,
+    createCompany,
+    createEmployee,
+    updateEmployee,
+} from '../../support/fixtures.js';
 import { setUpTestServer } from '../../support/server.js';
 import {
     ageRateLimits,
@@ -114,12 +119,7 @@ test("a code does not open another person's account", async () => {
 
 test('a code sent to a previous address is refused', async () => {
     const { employee, code } = await createEmployeeWithCode();
-    const email = `${randomUUID()}@example.com`;
-    await server.db
-        .updateTable('accounts')
-        .set({ email })
-        .where('id', '=', employee.accountId)
-        .execute();
+    const email = await assignNewEmail(server.context, employee);
 
     assert.equal(describeReply(await resetPassword({ email }, code)), '400 invalid_code');
 });

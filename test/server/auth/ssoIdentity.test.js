@@ -5,7 +5,12 @@ import {
     removeSsoConnection,
     unlinkSsoIdentity,
 } from '../../../server/src/modules/sso/connections.js';
-import { createCompany, createEmployee, updateEmployee } from '../../support/fixtures.js';
+import {
+    assignNewEmail,
+    createCompany,
+    createEmployee,
+    updateEmployee,
+} from '../../support/fixtures.js';
 import { describeReply } from '../../support/signIn.js';
 import { setUpSsoServer } from '../../support/ssoServer.js';
 
@@ -109,13 +114,8 @@ test('after unlinking, a new subject can link', async () => {
 test("correcting an employee's email moves the link to the owner of the new address", async () => {
     const { company, employee } = await sso.createCompany();
     await sso.signIn(company, employee.email);
-    const email = `${randomUUID()}@example.com`;
 
-    await server.db
-        .updateTable('accounts')
-        .set({ email })
-        .where('id', '=', employee.accountId)
-        .execute();
+    const email = await assignNewEmail(server.context, employee);
 
     assert.equal(describeReply(await sso.signIn(company, employee.email)), '403 sso_not_linked');
     assert.equal((await fetchSsoProfile(company, email)).employee.id, employee.id);
