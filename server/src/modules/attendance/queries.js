@@ -5,37 +5,52 @@ import { hideFromPlanner } from '../../database/planHints.js';
 
 const passInstant = instant => hideFromPlanner(instant, 'timestamptz');
 
-/** Returns the manager's `people` by name, with today's `shifts` and their approved `absences`. */
+/**
+ * Returns the manager's `people` by name, their approved `absences`, and today's `shifts` in order.
+ * Shifts with equal times are one item, {start, end, employeeIds}.
+ */
 export async function readRoster(db, managerId, { yesterday, today }) {
     const { rows } = await sql`
-        with person as (
-            select employee_id as id, employee_name as "fullName", coalesce((
-                select revision from clock_timelines where employee_id = employee_managers.employee_id
-            ), 0) as revision
-            from employee_managers
-            where manager_id = ${hideFromPlanner(managerId, 'uuid')} and is_employee_active
-            order by employee_name, employee_id
-        ), shift as (
-            select employee_id as "employeeId",
-                ${selectEpochMs('start_at')} as start, ${selectEpochMs('end_at')} as end
-            from shifts
-            where employee_id = any(array(select id from person))
-                and start_at >= ${passInstant(yesterday.start)} and start_at < ${passInstant(today.end)}
-                and end_at > ${passInstant(today.start)}
-            order by employee_id, start_at
-        ), absence as (
-            select employee_id as "employeeId", start_date as "startDate", end_date as "endDate",
-                start_half as "startHalf", end_half as "endHalf"
-            from leave_requests
-            where employee_id = any(array(select id from person)) and status = 'approved'
-                and end_date >= ${hideFromPlanner(yesterday.date, 'date')}
-                and start_date <= ${hideFromPlanner(today.date, 'date')}
-        )
-        select (select coalesce(json_agg(person), '[]') from person) as people,
-            (select coalesce(json_agg(shift), '[]') from shift) as shifts,
-            (select coalesce(json_agg(absence), '[]') from absence) as absences
+        select to_json(ids) as ids, to_json(full_names) as full_names, to_json(revisions) as revisions, (
+            select coalesce(json_agg(shift), '[]') from (
+                select ${selectEpochMs('start_at')} as start, ${selectEpochMs('end_at')} as end,
+                    array_agg(employee_id) as "employeeIds"
+                from shifts
+                where employee_id = any(roster.ids)
+                    and start_at >= ${passInstant(yesterday.start)} and start_at < ${passInstant(today.end)}
+                    and end_at > ${passInstant(today.start)}
+                group by start_at, end_at
+                order by start_at, end_at
+            ) shift
+        ) as shifts, (
+            select coalesce(json_agg(absence), '[]') from (
+                select employee_id as "employeeId", start_date as "startDate", end_date as "endDate",
+                    start_half as "startHalf", end_half as "endHalf"
+                from leave_requests
+                where employee_id = any(roster.ids) and status = 'approved'
+                    and end_date >= ${hideFromPlanner(yesterday.date, 'date')}
+                    and start_date <= ${hideFromPlanner(today.date, 'date')}
+            ) absence
+        ) as absences
+        from (
+            select coalesce(array_agg(employee_id), '{}') as ids, array_agg(employee_name) as full_names,
+                array_agg((
+                    select revision from clock_timelines where employee_id = person.employee_id
+                )) as revisions
+            from (
+                select employee_id, employee_name from employee_managers
+                where manager_id = ${hideFromPlanner(managerId, 'uuid')} and is_employee_active
+                order by employee_name, employee_id
+            ) person
+        ) roster
     `.execute(db);
-    return rows[0];
+    const [{ ids, fullNames, revisions, shifts, absences }] = rows;
+    const people = ids.map((id, index) => ({
+        id,
+        fullName: fullNames[index],
+        revision: revisions[index] ?? 0,
+    }));
+    return { people, shifts, absences };
 }
 
 /**

@@ -34,6 +34,13 @@ async function loadEvents(db, people, days) {
     return eventsById;
 }
 
+function groupShiftsByEmployee(sharedShifts) {
+    const shifts = sharedShifts.flatMap(({ start, end, employeeIds }) =>
+        employeeIds.map(employeeId => ({ employeeId, start, end })),
+    );
+    return groupItems(shifts, shift => shift.employeeId);
+}
+
 export async function getAttendance({ db, clock }, actor) {
     const now = clock.now();
     const date = toZonedDate(now, actor.timezone);
@@ -44,7 +51,7 @@ export async function getAttendance({ db, clock }, actor) {
     const todayStartMs = toEpochMs(days.today.start);
 
     const roster = await readRoster(db, actor.id, days);
-    const shiftsById = groupItems(roster.shifts, shift => shift.employeeId);
+    const shiftsById = groupShiftsByEmployee(roster.shifts);
     const absencesById = groupItems(roster.absences, absence => absence.employeeId);
     const people = roster.people.map(({ id, fullName, revision }) => {
         const shifts = shiftsById.get(id) ?? [];
