@@ -36,7 +36,7 @@ export default {
         approximate: 'approximate location',
         mocked: 'simulated location',
         none: 'no location',
-        accuracy: '±{{meters, number}} m',
+        accuracy: '±{{meters, number}}\u00a0m',
         reason: {
             denied: 'not allowed',
             disabled: 'switched off',

@@ -36,7 +36,7 @@ export default {
         approximate: 'ubicación aproximada',
         mocked: 'ubicación simulada',
         none: 'sin ubicación',
-        accuracy: '±{{meters, number}} m',
+        accuracy: '±{{meters, number}}\u00a0m',
         reason: {
             denied: 'sin permiso',
             disabled: 'desactivada',
