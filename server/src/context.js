@@ -5,17 +5,19 @@ import { createPool } from './database/pool.js';
 import { createLogger } from './logger.js';
 import { findSessionRows } from './modules/auth/sessions.js';
 import { readTimelines } from './modules/clock/queries.js';
+import { readTimeRecords } from './modules/workDays/queries.js';
 import { joinRealtimeCluster } from './realtime/cluster.js';
 
 const systemClock = { now: () => new Date() };
 
-/** The two reads that precede every clock action. They never join a transaction. */
+/** The reads that precede and follow every clock action. They never join a transaction. */
 export function createLoaders({ db, clock }) {
     return {
         sessionLoader: createBatchLoader(tokenHashes =>
             findSessionRows({ db, clock }, tokenHashes),
         ),
         timelineLoader: createBatchLoader(lookups => readTimelines(db, lookups, clock.now())),
+        timeRecordLoader: createBatchLoader(lookups => readTimeRecords(db, lookups)),
     };
 }
 

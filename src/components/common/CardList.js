@@ -8,7 +8,6 @@ import SectionHeader from '../ui/SectionHeader.js';
 import QueryView from './QueryView.js';
 
 const NO_ITEMS = [];
-const FIRST_RENDER_ITEM_COUNT = 4;
 // With this FlashList default enabled, an item added at the top would appear out of view.
 const KEEP_SCROLL_OFFSET = { disabled: true };
 
@@ -32,11 +31,12 @@ export default function CardList({
     footer,
     empty,
     isSeparated = false,
+    firstFrameItemCount = 4,
 }) {
     const { colors } = useTheme();
     const refreshControl = useRefreshControl(query.refetch);
     // The first frame has a few rows, so a screen opens at once. The others follow in the next.
-    const isPartial = useIsFirstFrame() && items.length > FIRST_RENDER_ITEM_COUNT;
+    const isPartial = useIsFirstFrame() && items.length > firstFrameItemCount;
 
     function renderCell({ item, index }) {
         if (!isRow(item)) {
@@ -67,7 +67,7 @@ export default function CardList({
     const hasHeader = Boolean(header || query.error) || query.data === undefined;
     return (
         <FlashList
-            data={isPartial ? items.slice(0, FIRST_RENDER_ITEM_COUNT) : items}
+            data={isPartial ? items.slice(0, firstFrameItemCount) : items}
             renderItem={renderCell}
             keyExtractor={getItemKey}
             getItemType={getItemType}

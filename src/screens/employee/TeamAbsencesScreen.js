@@ -94,6 +94,7 @@ export default function TeamAbsencesScreen() {
                 query={{ ...listQuery, ...combineQueryStates([listQuery, countsQuery]) }}
                 renderItem={renderAbsence}
                 header={header}
+                firstFrameItemCount={2}
                 empty={
                     <EmptyMessage
                         icon="account-check-outline"

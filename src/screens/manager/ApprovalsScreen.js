@@ -40,6 +40,7 @@ export default function ApprovalsScreen() {
             <DecisionLockContext value={hasListShifted}>
                 <CardList
                     isSeparated
+                    firstFrameItemCount={2}
                     query={query}
                     renderItem={renderCard}
                     header={

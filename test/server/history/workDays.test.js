@@ -3,6 +3,7 @@ import { beforeEach, test } from 'node:test';
 import { listDates } from '@noonbell/domain/dates.js';
 import { sumWorkDays } from '@noonbell/domain/workTime.js';
 import { insertRow } from '../../../dev/server/records.js';
+import { listWorkDays } from '../../../server/src/modules/workDays/service.js';
 import { createCompany, createTeam, updateEmployee } from '../../support/fixtures.js';
 import { createHistoryClient } from '../../support/historyClient.js';
 import { setUpTestServer } from '../../support/server.js';
@@ -188,3 +189,28 @@ for (const prefix of [
         assert.equal(await getStatus(people.manager, 'eva'), 400);
     });
 }
+
+test('reads that share a batch each get their own person and range', async () => {
+    const tuesday = '2027-02-02';
+    await recordEvents(employee, MONDAY, 'in 09:00, out 10:00');
+    await recordEvents(employee, tuesday, 'in 09:00, out 11:00');
+    await recordEvents(people.colleague, MONDAY, 'in 09:00, out 12:00');
+    async function listWorkedMinutes({ id }, date) {
+        const actor = { id, timezone: people.company.timezone };
+        const { days } = await listWorkDays(server.context, actor, {
+            startDate: date,
+            endDate: date,
+        });
+        return days.map(day => day.workedMin);
+    }
+
+    const results = await Promise.all([
+        listWorkedMinutes(employee, MONDAY),
+        listWorkedMinutes(employee, tuesday),
+        listWorkedMinutes(people.colleague, MONDAY),
+        listWorkedMinutes(people.manager, MONDAY),
+        listWorkedMinutes(employee, MONDAY),
+    ]);
+
+    assert.deepEqual(results, [[60], [120], [180], [], [60]]);
+});

@@ -1,7 +1,9 @@
 import { MAX_PERIOD_MS } from '@noonbell/domain/clock.js';
 import { getInstantRange, toEpochMs, toIsoString } from '@noonbell/domain/dates.js';
+import { groupItems } from '@noonbell/domain/lists.js';
 import { sql } from 'kysely';
 import { selectEpochMs } from '../../database/epochMs.js';
+import { hideFromPlanner } from '../../database/planHints.js';
 import { clockEventColumns } from '../clock/queries.js';
 
 /** Returns the instants [start, end) that hold every event of the periods begun on the dates. */
@@ -54,6 +56,25 @@ export async function listTimeRecords(db, employeeFilter, range) {
             at: eventTimes[index],
         })),
     }));
+}
+
+/** Returns the record of each of lookups ({employeeId, range}), with one statement per distinct range. */
+export async function readTimeRecords(db, lookups) {
+    const recordsByLookup = new Map();
+
+    async function readRange(rangeLookups) {
+        const employeeIds = rangeLookups.map(lookup => lookup.employeeId);
+        const employeeFilter = sql`employees.id = any(${hideFromPlanner(employeeIds, 'uuid[]')}::uuid[])`;
+        const records = await listTimeRecords(db, employeeFilter, rangeLookups[0].range);
+        const recordsById = new Map(records.map(record => [record.employeeId, record]));
+        for (const lookup of rangeLookups) {
+            recordsByLookup.set(lookup, recordsById.get(lookup.employeeId));
+        }
+    }
+
+    const lookupsByRange = groupItems(lookups, lookup => JSON.stringify(lookup.range));
+    await Promise.all([...lookupsByRange.values()].map(readRange));
+    return lookups.map(lookup => recordsByLookup.get(lookup));
 }
 
 /**

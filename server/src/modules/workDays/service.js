@@ -1,11 +1,10 @@
 import { getWeekStart, toEpochMs, toIsoString, toZonedDate } from '@noonbell/domain/dates.js';
 import { splitEventsByDate } from '@noonbell/domain/workHistory.js';
 import { buildWorkDays } from '@noonbell/domain/workTime.js';
-import { sql } from 'kysely';
 import { NotFoundError } from '../../errors.js';
 import { listDayCorrections } from '../corrections/reading.js';
 import { canReadTimeRecords } from './permissions.js';
-import { listEventsAroundDate, listTimeRecords } from './queries.js';
+import { listEventsAroundDate } from './queries.js';
 
 async function assertReadable(context, actor, employeeId) {
     if (!(await canReadTimeRecords(context.db, actor, employeeId))) {
@@ -26,7 +25,7 @@ export async function listWorkDays(context, actor, { employeeId = actor.id, star
     const now = context.clock.now();
     // Overtime depends on the earlier days of the first week.
     const range = { startDate: getWeekStart(startDate), endDate, timezone };
-    const [record] = await listTimeRecords(context.db, sql`employees.id = ${employeeId}`, range);
+    const record = await context.timeRecordLoader.load({ employeeId, range });
 
     const { events, contracts } = record;
     const isInRange = date => date >= startDate && date <= endDate;
