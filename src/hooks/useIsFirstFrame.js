@@ -1,17 +1,20 @@
 import { useEffect, useState } from 'react';
 
-/** True until the component's first frame is painted. The render that follows is not interruptible. */
-export function useIsFirstFrame() {
-    const [isFirstFrame, setIsFirstFrame] = useState(true);
+/**
+ * True until the first frame after mounting, or after a change of contentKey, is painted. The render
+ * that follows is not interruptible.
+ */
+export function useIsFirstFrame(contentKey = '') {
+    const [paintedKey, setPaintedKey] = useState(null);
     useEffect(() => {
         let timer;
         const frame = requestAnimationFrame(() => {
-            timer = setTimeout(() => setIsFirstFrame(false));
+            timer = setTimeout(() => setPaintedKey(contentKey));
         });
         return () => {
             cancelAnimationFrame(frame);
             clearTimeout(timer);
         };
-    }, []);
-    return isFirstFrame;
+    }, [contentKey]);
+    return paintedKey !== contentKey;
 }

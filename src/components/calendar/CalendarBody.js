@@ -90,6 +90,8 @@ export default function CalendarBody({
             }}
             items={isWeekEmpty ? [] : items}
             renderItem={renderRow}
+            contentKey={view}
+            firstFrameItemCount={view === 'month' ? 1 : undefined}
             header={header}
             footer={footer}
             empty={

@@ -19,6 +19,7 @@ const getItemType = item => (isRow(item) ? 'row' : 'section');
  * A virtualised list drawn as cards, with the loading, failure, refresh and paging behaviour of
  * `query`. Every item has an `id`; an item with `sectionTitle` starts a new card under that heading.
  * `items` defaults to query.data. With isSeparated, renderItem draws a card of its own per item.
+ * The first frame of each contentKey has only firstFrameItemCount items, so it appears at once.
  *
  * Never change `items` in a transition or through useDeferredValue: FlashList updates its layout
  * while it renders, so an interrupted render leaves it with rows that the data does not have.
@@ -32,11 +33,11 @@ export default function CardList({
     empty,
     isSeparated = false,
     firstFrameItemCount = 4,
+    contentKey,
 }) {
     const { colors } = useTheme();
     const refreshControl = useRefreshControl(query.refetch);
-    // The first frame has a few rows, so a screen opens at once. The others follow in the next.
-    const isPartial = useIsFirstFrame() && items.length > firstFrameItemCount;
+    const isPartial = useIsFirstFrame(contentKey) && items.length > firstFrameItemCount;
 
     function renderCell({ item, index }) {
         if (!isRow(item)) {
