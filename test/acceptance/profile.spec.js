@@ -49,6 +49,10 @@ test('the language is kept when the app is opened again', async ({ server, openA
     const { employee } = await createCompany(server.context);
     const page = await openProfile(openApp, employee);
     await selectSpanish(page);
+    // Storage writes are throttled, so a script can reload before this one happens.
+    await page.waitForFunction(() =>
+        localStorage.getItem('noonbell.preferences')?.includes('"es"'),
+    );
 
     await page.reload();
 
