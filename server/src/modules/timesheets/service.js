@@ -2,7 +2,6 @@ import { addDays, getMonthRange, getWeekStart, listDates } from '@noonbell/domai
 import { buildWorkDays } from '@noonbell/domain/workTime.js';
 import { format } from 'date-fns/format';
 import { parseISO } from 'date-fns/parseISO';
-import { sql } from 'kysely';
 import { listCorrectionsByDate } from '../corrections/queries.js';
 import { listApprovedLeaveDays } from '../leave/absences.js';
 import { listTimeRecords } from '../workDays/queries.js';
@@ -29,8 +28,7 @@ function describeMonth(yearMonth, timezone) {
 async function readRecords(db, company, { employeeIds, month, now }) {
     const { timezone, weeks, startDate, endDate } = month;
     const weekRange = { startDate: weeks[0].startDate, endDate: weeks.at(-1).endDate };
-    const employeeFilter = sql`employees.id = any(${employeeIds}::uuid[])`;
-    const timeRecords = await listTimeRecords(db, employeeFilter, { ...weekRange, timezone });
+    const timeRecords = await listTimeRecords(db, employeeIds, { ...weekRange, timezone });
     const corrections = await listCorrectionsByDate(db, { employeeIds, ...weekRange });
     const leaveDays = await listApprovedLeaveDays(db, company, { employeeIds, startDate, endDate });
     return new Map(

@@ -14,10 +14,10 @@ function getPeriodWindow({ startDate, endDate, timezone }) {
 
 /**
  * Reads, in one statement, all that the work days of range ({startDate, endDate, timezone}) need,
- * for each employee who matches the SQL condition employeeFilter. Events travel as two JSON arrays,
- * which cost several times less to parse than a row each.
+ * for each of employeeIds. Events travel as two JSON arrays, which cost several times less to parse
+ * than a row each.
  */
-export async function listTimeRecords(db, employeeFilter, range) {
+export async function listTimeRecords(db, employeeIds, range) {
     const { start, end } = getPeriodWindow(range);
     const { rows } = await sql`
         select employees.id as employee_id, employees.start_date, timeline.*, corrections.*,
@@ -46,7 +46,7 @@ export async function listTimeRecords(db, employeeFilter, range) {
             from correction_requests
             where employee_id = employees.id and date between ${range.startDate} and ${range.endDate}
         ) corrections
-        where ${employeeFilter}
+        where employees.id = any(${hideFromPlanner(employeeIds, 'uuid[]')}::uuid[])
     `.execute(db);
     return rows.map(({ eventTypes, eventTimes, ...record }) => ({
         ...record,
@@ -64,8 +64,7 @@ export async function readTimeRecords(db, lookups) {
 
     async function readRange(rangeLookups) {
         const employeeIds = rangeLookups.map(lookup => lookup.employeeId);
-        const employeeFilter = sql`employees.id = any(${hideFromPlanner(employeeIds, 'uuid[]')}::uuid[])`;
-        const records = await listTimeRecords(db, employeeFilter, rangeLookups[0].range);
+        const records = await listTimeRecords(db, employeeIds, rangeLookups[0].range);
         const recordsById = new Map(records.map(record => [record.employeeId, record]));
         for (const lookup of rangeLookups) {
             recordsByLookup.set(lookup, recordsById.get(lookup.employeeId));
